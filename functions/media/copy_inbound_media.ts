@@ -1,0 +1,64 @@
+import {backOff} from 'exponential-backoff';
+import * as logger from 'firebase-functions/logger';
+
+import type {Attachment, AttachmentRecord} from '@domain/attachment';
+import {DomainError} from '@domain/errors';
+import type {Message} from '@domain/message';
+
+import {getCollection, getMessagesCollection} from '../collections';
+import type {WorkspaceContext} from '../services';
+import {prepareInboundFile} from './prepare_inbound_file';
+
+// A connector throws DomainError for a refusal that a repeat cannot change, such as a file past the size limit.
+const RETRY_OPTIONS = {
+    numOfAttempts: 3,
+    startingDelay: 250,
+    retry: (error: unknown) => !(error instanceof DomainError),
+};
+
+async function copyFile(context: WorkspaceContext, record: AttachmentRecord): Promise<Partial<Attachment>> {
+    const conversation = (await getCollection(context, 'conversations').doc(record.conversation_id).get()).data();
+    const channel =
+        conversation && (await getCollection(context, 'channels').doc(conversation.channel_id).get()).data();
+    if (!channel || record.source === null) {
+        throw new DomainError('not_found', `attachment (${record.id}) has no channel or no source`);
+    }
+    const download = await context.channelConnectors[channel.type].downloadMedia(channel, record.source);
+    const {bytes, ...metadata} = await prepareInboundFile(record, download);
+    await context.objectStore.putObject(record.storage_key, bytes, metadata.mime);
+    return {...metadata, size_bytes: bytes.length, state: 'stored'};
+}
+
+/** A repeated trigger can run at the same time, so a failure never replaces `stored`. */
+async function saveCopyResult(context: WorkspaceContext, record: AttachmentRecord, result: Partial<Attachment>) {
+    const messageReference = getMessagesCollection(context, record.conversation_id).doc(record.message_id);
+    await context.firestore.runTransaction(async (transaction) => {
+        const attachments = (await transaction.get(messageReference)).data()?.attachments ?? [];
+        if (!attachments.some(({id, state}) => id === record.id && state !== 'stored')) {
+            return;
+        }
+        transaction.update(getCollection(context, 'attachments').doc(record.id), result);
+        transaction.update(messageReference, {
+            attachments: attachments.map((entry) => (entry.id === record.id ? {...entry, ...result} : entry)),
+        });
+    });
+}
+
+async function copyAttachment(context: WorkspaceContext, attachmentId: string): Promise<void> {
+    const record = (await getCollection(context, 'attachments').doc(attachmentId).get()).data();
+    if (record?.state !== 'pending') {
+        return;
+    }
+    const result = await backOff(() => copyFile(context, record), RETRY_OPTIONS).catch((error: unknown) => {
+        logger.error(`attachment (${attachmentId}) was not copied: ${String(error)}`);
+        return {state: 'failed' as const};
+    });
+    await saveCopyResult(context, record, result);
+}
+
+/** Copies a customer's files from the channel to the media store, one at a time to bound memory. Idempotent. */
+export async function copyInboundMedia(context: WorkspaceContext, message: Message): Promise<void> {
+    for (const attachment of message.attachments.filter(({state}) => state === 'pending')) {
+        await copyAttachment(context, attachment.id);
+    }
+}
