@@ -44,5 +44,11 @@ export type PhoneLine = {
     sendTone: (tone: string) => void;
 };
 
+/** The text of the notification that Android shows during a call. */
+export type CallNotification = {title: string; body: string};
+
 /** `getCredentials` is called for each registration attempt, so a changed password takes effect without a restart. */
-export type LoadPhoneLine = (getCredentials: () => Promise<LineCredentials>) => Promise<PhoneLine>;
+export type LoadPhoneLine = (
+    getCredentials: () => Promise<LineCredentials>,
+    getCallNotification: () => CallNotification,
+) => Promise<PhoneLine>;
