@@ -9,6 +9,7 @@ const ALERT = {id: 'a1', workspace_id: 'w1', agent_id: 'omar', kind: 'assigned',
 const servers = [];
 
 afterEach(() => {
+    jest.restoreAllMocks();
     for (const server of servers.splice(0)) {
         server.closeAllConnections();
         server.close();
@@ -87,6 +88,7 @@ it.each([
     ['android', 'The registration token is not a valid FCM registration token', ['android-device']],
     ['android', 'max capacity reached', []],
 ])('on %s, reports the error "%s" as the dead registrations %j', async (platform, error, expectedIds) => {
+    jest.spyOn(console, 'warn').mockImplementation();
     const logs = [{notif_id: `${platform}-device`, type: 'failed-push', platform, token: '****', message: '', error}];
     const {relay} = await startRelayServer({logs});
 
