@@ -67,7 +67,8 @@ type Callables = {
     sendMemberMessage: {request: {client_id: string; to_id: string; body: string}; response: {sequence: number}};
     createUploadUrl: {
         request: {attachment_id: string; mime: string; size_bytes: number};
-        response: {storage_key: string; url: string; headers: Record<string, string>};
+        /** `target` is null when the file has already been uploaded. */
+        response: {storage_key: string; target: {url: string; headers: Record<string, string>} | null};
     };
     createDownloadUrl: {request: {storage_key: string}; response: {url: string; expires_at: number}};
     getLineCredentials: {request: Record<string, never>; response: LineCredentials};

@@ -1,0 +1,45 @@
+import {createAudioPlayer as createExpoAudioPlayer, setAudioModeAsync, type AudioStatus} from 'expo-audio';
+
+import type {AudioPlayer, PlaybackStatus} from '@services/media';
+
+const STATUS_INTERVAL_MS = 100;
+
+function getPlaybackState(status: AudioStatus): PlaybackStatus['state'] {
+    if (status.error) {
+        return 'failed';
+    }
+    if (status.didJustFinish) {
+        return 'ended';
+    }
+    if (status.playing) {
+        return 'playing';
+    }
+    return status.isLoaded && !status.isBuffering ? 'paused' : 'loading';
+}
+
+export function createAudioPlayer(uri: string, onStatus: (status: PlaybackStatus) => void): AudioPlayer {
+    const player = createExpoAudioPlayer({uri}, {updateInterval: STATUS_INTERVAL_MS});
+    const subscription = player.addListener('playbackStatusUpdate', (status) =>
+        onStatus({
+            state: getPlaybackState(status),
+            positionSeconds: status.currentTime,
+            durationSeconds: status.duration || 0,
+        }),
+    );
+
+    return {
+        play() {
+            void setAudioModeAsync({playsInSilentMode: true, interruptionMode: 'doNotMix'});
+            player.play();
+        },
+        pause: () => player.pause(),
+        seekTo: (positionSeconds) => player.seekTo(positionSeconds),
+        setSpeed: (speed) => player.setPlaybackRate(speed, 'high'),
+        release() {
+            subscription.remove();
+            player.pause();
+            player.remove();
+            player.release();
+        },
+    };
+}

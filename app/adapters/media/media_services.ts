@@ -1,0 +1,23 @@
+import {getThumbnailAsync} from 'expo-video-thumbnails';
+
+import type {MediaServices} from '@services/media';
+
+import {createAudioPlayer} from './audio_player';
+import {pickFiles} from './pick_files';
+import {createPresignedMediaStore} from './presigned_media_store';
+import {putFile} from './put_file';
+import {queuedFiles} from './queued_files';
+import {shareFile} from './share_file';
+import {VideoPlayer} from './video_player';
+import {voiceRecorder} from './voice_recorder';
+
+export const mediaServices: MediaServices = {
+    createMediaStore: (account) => createPresignedMediaStore(account, putFile),
+    queuedFiles,
+    pickFiles,
+    recorder: voiceRecorder,
+    createAudioPlayer,
+    VideoPlayer,
+    createVideoThumbnail: async (videoUri) => (await getThumbnailAsync(videoUri, {quality: 0.7})).uri,
+    shareFile,
+};

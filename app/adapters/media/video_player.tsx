@@ -1,0 +1,19 @@
+import {useEventListener} from 'expo';
+import {useVideoPlayer, VideoView} from 'expo-video';
+import {StyleSheet} from 'react-native';
+
+import type {VideoPlayerProps} from '@services/media';
+
+export function VideoPlayer({uri, onReady, onError}: VideoPlayerProps) {
+    const player = useVideoPlayer(uri, (createdPlayer) => createdPlayer.play());
+
+    useEventListener(player, 'statusChange', ({status}) => {
+        if (status === 'readyToPlay') {
+            onReady();
+        } else if (status === 'error') {
+            onError();
+        }
+    });
+
+    return <VideoView player={player} style={StyleSheet.absoluteFill} contentFit='contain' nativeControls={true} />;
+}

@@ -1,0 +1,19 @@
+declare module '*.jpg' {
+    const assetId: number;
+    export default assetId;
+}
+
+declare module '*.m4a' {
+    const assetId: number;
+    export default assetId;
+}
+
+declare module '*.mp4' {
+    const assetId: number;
+    export default assetId;
+}
+
+declare module '*.pdf' {
+    const assetId: number;
+    export default assetId;
+}
