@@ -87,7 +87,7 @@ function removeLabel(conversation: Conversation, labelId: string): ChangeEffect 
     };
 }
 
-function assertAssigneeChangeable(conversation: Conversation, actor: Agent): void {
+export function assertAssigneeChangeable(conversation: Conversation, actor: Agent): void {
     if (!canChangeAssignee(actor, conversation)) {
         throw new DomainError(
             'already_assigned',

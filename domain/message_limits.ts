@@ -89,12 +89,20 @@ export function assertTextFits(text: string, destination: Destination): void {
     }
 }
 
+function getCaptionLimit(type: AttachmentType, destination: Destination): number {
+    return destination === 'whatsapp' && type === 'audio' ? 0 : LIMITS[destination].maxCaptionLength;
+}
+
 /** One message is one channel call, so text that cannot be a caption must be sent as a message of its own. */
 export function canSendAsCaption(text: string, type: AttachmentType, destination: Destination): boolean {
-    if (destination === 'whatsapp' && type === 'audio') {
-        return false;
+    return measureText(text, destination).length <= getCaptionLimit(type, destination);
+}
+
+export function assertCaptionFits(text: string, type: AttachmentType, destination: Destination): void {
+    if (!canSendAsCaption(text, type, destination)) {
+        const limit = getCaptionLimit(type, destination);
+        throw new DomainError('message_too_long', `caption of ${type} exceeds ${limit} on ${destination}`, {limit});
     }
-    return measureText(text, destination).length <= LIMITS[destination].maxCaptionLength;
 }
 
 export function assertAttachmentFits(

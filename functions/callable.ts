@@ -36,6 +36,12 @@ function validateRequest<Request>(schema: Schema<Request>, data: unknown): Reque
     }
 }
 
+export function assertCustomerAccess(caller: Agent): void {
+    if (!hasCustomerAccess(caller)) {
+        throw new DomainError('permission_denied', `role (${caller.role}) has no customer access`);
+    }
+}
+
 /** Validates the request, authorizes the caller against their agent document, and runs the handler. */
 export async function invokeCallable<Name extends CallableName>(
     services: ServerServices,
@@ -54,8 +60,8 @@ export async function invokeCallable<Name extends CallableName>(
     if (!caller?.is_active) {
         throw new DomainError('account_disabled', `uid (${callerId}) is not active in workspace (${workspaceId})`);
     }
-    if (callable.audience === 'customer_access' && !hasCustomerAccess(caller)) {
-        throw new DomainError('permission_denied', `role (${caller.role}) has no customer access`);
+    if (callable.audience === 'customer_access') {
+        assertCustomerAccess(caller);
     }
     return callable.handleRequest({...context, caller}, request);
 }

@@ -1,4 +1,10 @@
-import type {CollectionReference, DocumentData, DocumentReference, Firestore} from 'firebase-admin/firestore';
+import type {
+    CollectionReference,
+    DocumentData,
+    DocumentReference,
+    Firestore,
+    QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 
 import {getWorkspacePath, type WorkspaceCollections} from '@domain/collections';
 import type {Message} from '@domain/message';
@@ -7,13 +13,17 @@ import type {Workspace} from '@domain/workspace';
 export type WorkspaceDatabase = {firestore: Firestore; workspaceId: string};
 
 /** The one place where stored data is given a type. The rules let no client write an unchecked field. */
+export function getTypedData<Data extends DocumentData>(snapshot: QueryDocumentSnapshot): Data {
+    return snapshot.data() as Data;
+}
+
 export function getTypedCollection<Data extends DocumentData>(
     firestore: Firestore,
     path: string,
 ): CollectionReference<Data> {
     return firestore.collection(path).withConverter<Data>({
         toFirestore: (data: DocumentData) => data,
-        fromFirestore: (snapshot) => snapshot.data() as Data,
+        fromFirestore: getTypedData<Data>,
     });
 }
 

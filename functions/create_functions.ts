@@ -1,10 +1,44 @@
+import {onDocumentCreated} from 'firebase-functions/firestore';
 import {HttpsError, onCall, type FunctionsErrorCode} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
 
 import type {CallableName} from '@domain/callables';
 import {DomainError, type ErrorCode} from '@domain/errors';
 
 import {invokeCallable, type Callable} from './callable';
+import {getTypedData} from './collections';
+import {createContact} from './contacts/create_contact';
+import {updateContact} from './contacts/update_contact';
+import {markConversationRead} from './conversations/mark_conversation_read';
+import {runMacro} from './conversations/run_macro';
+import {startConversation} from './conversations/start_conversation';
+import {updateConversation} from './conversations/update_conversation';
+import {createDownloadUrl} from './media/create_download_url';
+import {createUploadUrl} from './media/create_upload_url';
+import {cancelMessage} from './messages/cancel_message';
+import {handleMessageCreated} from './messages/handle_message_created';
+import {retryMessage} from './messages/retry_message';
+import {sendMessage} from './messages/send_message';
+import {getLineCredentials} from './phone_line/get_line_credentials';
+import {notifyMemberMessage} from './push/notify_member_message';
+import {runMinuteTasks} from './schedule/run_minute_tasks';
+import {searchContacts} from './search/search_contacts';
+import {searchConversations} from './search/search_conversations';
 import type {ServerServices} from './services';
+
+// A customer's file is held in memory while it is copied, and a slow copy is attempted several times.
+const MESSAGE_TRIGGER_OPTIONS = {
+    document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}',
+    retry: true,
+    timeoutSeconds: 540,
+    memory: '1GiB',
+    concurrency: 10,
+} as const;
+
+const MEMBER_MESSAGE_TRIGGER_OPTIONS = {
+    document: 'workspaces/{workspaceId}/memberMessages/{messageId}',
+    retry: true,
+} as const;
 
 const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
     session_expired: 'unauthenticated',
@@ -31,8 +65,38 @@ export function createFunctions(getServices: () => ServerServices) {
         });
     }
 
+    const callables = {
+        sendMessage: exposeCallable(sendMessage),
+        cancelMessage: exposeCallable(cancelMessage),
+        retryMessage: exposeCallable(retryMessage),
+        updateConversation: exposeCallable(updateConversation),
+        runMacro: exposeCallable(runMacro),
+        markConversationRead: exposeCallable(markConversationRead),
+        startConversation: exposeCallable(startConversation),
+        searchConversations: exposeCallable(searchConversations),
+        searchContacts: exposeCallable(searchContacts),
+        createContact: exposeCallable(createContact),
+        updateContact: exposeCallable(updateContact),
+        createUploadUrl: exposeCallable(createUploadUrl),
+        createDownloadUrl: exposeCallable(createDownloadUrl),
+        getLineCredentials: exposeCallable(getLineCredentials),
+    } satisfies Record<CallableName, unknown>;
+
     return {
-        // Callables
-        // Triggers and schedules
+        ...callables,
+        onMessageCreated: onDocumentCreated(MESSAGE_TRIGGER_OPTIONS, async ({data, params: {workspaceId}}) => {
+            if (data) {
+                await handleMessageCreated({...getServices(), workspaceId}, getTypedData(data));
+            }
+        }),
+        onMemberMessageCreated: onDocumentCreated(
+            MEMBER_MESSAGE_TRIGGER_OPTIONS,
+            async ({data, params: {workspaceId}}) => {
+                if (data) {
+                    await notifyMemberMessage({...getServices(), workspaceId}, getTypedData(data));
+                }
+            },
+        ),
+        runMinuteTasks: onSchedule({schedule: '* * * * *', timeoutSeconds: 540}, () => runMinuteTasks(getServices())),
     };
 }

@@ -1,0 +1,45 @@
+import type {Query, QuerySnapshot} from 'firebase-admin/firestore';
+
+import {wakeConversation} from '../conversations/wake_conversation';
+import {deliverMessages} from '../messages/deliver_messages';
+import {runIndependently} from '../run_independently';
+import type {ServerServices, WorkspaceContext} from '../services';
+
+const PAGE_SIZE = 100;
+
+type ConversationTask = (context: WorkspaceContext, conversationId: string) => Promise<void>;
+
+/** Runs `task` for the conversation of each document of `query`. A failure is rethrown after the last page. */
+async function runForEachConversation(services: ServerServices, query: Query, task: ConversationTask): Promise<void> {
+    const startedTasks: Promise<void>[] = [];
+    let pageQuery: Query | null = query.limit(PAGE_SIZE);
+    while (pageQuery) {
+        const {docs}: QuerySnapshot = await pageQuery.get();
+        const pageTasks = docs.map(({ref}) => {
+            // workspaces/{workspace_id}/conversations/{conversation_id}[/messages/{message_id}]
+            const [, workspaceId = '', , conversationId = ''] = ref.path.split('/');
+            return task({...services, workspaceId}, conversationId);
+        });
+        await Promise.allSettled(pageTasks);
+        startedTasks.push(...pageTasks);
+        pageQuery = docs.length === PAGE_SIZE ? query.startAfter(docs.at(-1)).limit(PAGE_SIZE) : null;
+    }
+    await runIndependently(startedTasks);
+}
+
+/** In every workspace: ends the snoozes that are due, delivers unclaimed replies and gives up expired claims. */
+export function runMinuteTasks(services: ServerServices): Promise<void> {
+    const dueSnoozes = services.firestore
+        .collectionGroup('conversations')
+        .where('status', '==', 'snoozed')
+        .where('snoozed_until', '<=', services.getCurrentTime())
+        .orderBy('snoozed_until');
+    const unsentReplies = services.firestore
+        .collectionGroup('messages')
+        .where('delivery', '==', 'sending')
+        .orderBy('created_at');
+    return runIndependently([
+        runForEachConversation(services, dueSnoozes, wakeConversation),
+        runForEachConversation(services, unsentReplies, deliverMessages),
+    ]);
+}
