@@ -1,0 +1,14 @@
+import {initializeApp} from 'firebase-admin/app';
+import {getFirestore} from 'firebase-admin/firestore';
+
+import {createFunctions} from '@functions/create_functions';
+
+import {createStandInEventFunction} from './receive_stand_in_event';
+import {createStandInServices} from './stand_in_services';
+
+const services = createStandInServices(getFirestore(initializeApp()));
+
+module.exports = {
+    ...createFunctions(() => services),
+    receiveStandInEvent: createStandInEventFunction(services),
+};

@@ -1,0 +1,44 @@
+import type {Firestore} from 'firebase-admin/firestore';
+
+import type {ChannelConnector} from '@functions/channels/channel_connector';
+import type {ObjectStore} from '@functions/media/object_store';
+import type {PushRelay} from '@functions/push/push_relay';
+import type {ServerServices} from '@functions/services';
+
+import {
+    getMedia,
+    getMediaInfo,
+    getMediaUrl,
+    postChannelDelivery,
+    postPushNotifications,
+    putMedia,
+} from '../stand_in/client';
+
+const connector: ChannelConnector = {
+    sendMessage: postChannelDelivery,
+    downloadMedia: (_channel, source) => getMedia(source),
+};
+
+const objectStore: ObjectStore = {
+    createUploadUrl: async (key, {mime}) => ({url: getMediaUrl(key), headers: {'content-type': mime}}),
+    createDownloadUrl: async (key) => getMediaUrl(key),
+    getObjectInfo: getMediaInfo,
+    putObject: putMedia,
+};
+
+const pushRelay: PushRelay = {
+    async sendNotifications(notifications) {
+        await postPushNotifications(notifications);
+        return {deadRegistrations: []};
+    },
+};
+
+export function createStandInServices(firestore: Firestore): ServerServices {
+    return {
+        firestore,
+        getCurrentTime: Date.now,
+        channelConnectors: {whatsapp: connector, messenger: connector, instagram: connector, webchat: connector},
+        objectStore,
+        pushRelay,
+    };
+}

@@ -1,0 +1,1 @@
+export const SEED_ADDRESS = 'chat.darhome.example';
