@@ -1,5 +1,6 @@
 import {parsePhoneNumberFromString, type PhoneNumber} from 'libphonenumber-js/min';
 
+import {MAX_SEARCH_CHARACTERS} from './limits';
 import {parseUnprefixedNumber} from './phone_number';
 import {convertToLatinDigits} from './typed_text';
 
@@ -61,9 +62,14 @@ function findRanges(text: string, pattern: RegExp): (TextRange & {value: string}
     }));
 }
 
+/** Truncates a word to the length of the longest query, which bounds the number of its variants. */
 function findWords(text: string): TextTerm[] {
     return findRanges(text, WORD)
-        .map((word) => ({...word, value: normalizeSearchText(word.value), callingCode: null}))
+        .map((word) => ({
+            ...word,
+            value: normalizeSearchText(word.value).slice(0, MAX_SEARCH_CHARACTERS),
+            callingCode: null,
+        }))
         .filter((word) => word.value !== '');
 }
 
