@@ -5,6 +5,11 @@ import {waitUntil} from '@test/wait_until';
 
 import {deactivateAgent} from './deactivate_agent';
 
+// Auth records a revocation in whole seconds.
+function waitForNextSecond(time) {
+    return waitUntil(() => expect(Date.now()).toBeGreaterThanOrEqual(time + 1000));
+}
+
 describe('a deactivated agent', () => {
     let workspace;
     let conversation;
@@ -18,9 +23,8 @@ describe('a deactivated agent', () => {
         for (const {id} of [supervisor, agent]) {
             await createDocument(workspace, 'pushRegistrations', {agent_id: id, platform: 'ios', token: id});
         }
-        // Revocation is recorded in whole seconds.
         previousTokenTime = Date.parse((await auth.getUser(supervisor.id)).tokensValidAfterTime) || 0;
-        await waitUntil(() => expect(Date.now()).toBeGreaterThanOrEqual(previousTokenTime + 1000));
+        await waitForNextSecond(previousTokenTime);
 
         await deactivateAgent(workspace, supervisor);
     });

@@ -1,4 +1,4 @@
-import {parseArgs} from 'node:util';
+import {parseArgs, types} from 'node:util';
 
 import type {Environment} from './admin_services';
 import type {AgentSelector} from './lookups';
@@ -35,7 +35,7 @@ function parseOptions(args: string[]) {
     try {
         return parseArgs({args, options: OPTIONS, allowPositionals: true});
     } catch (error) {
-        throw error instanceof Error ? new UsageError(error.message) : error;
+        throw types.isNativeError(error) ? new UsageError(error.message) : error;
     }
 }
 

@@ -85,9 +85,16 @@ it.each([
     ['channel: WhatsApp', 'channel: Website', 'channel: must name a channel of type whatsapp'],
     ['{{2}}', '{{3}}', 'body: must number its variables'],
     ['plan: standard', 'plan: standard\n  plan: pro', 'line 8: invalid YAML: Map keys must be unique'],
+    ['  plan: standard', '\tplan: standard', 'line 7: invalid YAML: indent with spaces, not tabs'],
+    ['plan: standard', 'plan:\u00a0standard', 'line 7: invalid YAML: replace the no-break space'],
+    ['body: شكراً', 'body: {{contact.name}} شكراً', 'line 46: invalid YAML: a value that starts with {{ needs quotes'],
     ['plan: standard', 'plan: *standard*', 'line 7: invalid YAML: a value that starts with * needs quotes'],
 ])('reports one located fault when %j is changed (case %#)', (original, replacement, expectedFault) => {
     expect(getFaults(replaceInExample(original, replacement))).toEqual([expect.stringContaining(expectedFault)]);
+});
+
+it.each(['\r\n', '\r'])('reads a file whose lines end in %j', (lineEnding) => {
+    expect(parseWorkspaceDefinition(EXAMPLE_TEXT.replaceAll('\n', lineEnding)).definition).toEqual(example);
 });
 
 it('lists every fault in line order', () => {

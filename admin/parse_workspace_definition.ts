@@ -1,48 +1,12 @@
-import {isMap, isScalar, isSeq, LineCounter, parseDocument, Scalar, visit, type Document} from 'yaml';
+import {isMap, isScalar, isSeq, Scalar} from 'yaml';
 import {ValidationError} from 'yup';
 
 import {definitionSchema, type WorkspaceDefinition} from './definition/definition_schema';
-import {createFaultError, locateFaults, type DefinitionSource, type Fault} from './definition/faults';
+import {locateFaults, type DefinitionSource, type Fault} from './definition/faults';
+import {parseSource} from './definition/parse_source';
 
 /** `source` gives a line number to the faults that are found later, against the environment and the project. */
 export type ParsedDefinition = {definition: WorkspaceDefinition; source: DefinitionSource};
-
-function findSyntaxErrors(document: Document): {offset: number; message: string}[] {
-    const errors = document.errors.map(({pos, code, message}) => ({
-        offset: pos[0],
-        message: code === 'MULTIPLE_DOCS' ? 'a file holds one workspace; remove the second document' : message,
-    }));
-    visit(document, {
-        Alias(_, alias) {
-            if (!alias.resolve(document)) {
-                errors.push({offset: alias.range?.[0] ?? 0, message: 'a value that starts with * needs quotes'});
-            }
-        },
-    });
-    return errors;
-}
-
-function parseSource(text: string): DefinitionSource {
-    const lineCounter = new LineCounter();
-    // The failsafe schema reads every scalar as text, so +9665…, 0201 and 18-digit ids are not turned into numbers.
-    const document = parseDocument(text, {
-        schema: 'failsafe',
-        merge: true,
-        lineCounter,
-        prettyErrors: false,
-        logLevel: 'error',
-    });
-    const syntaxErrors = findSyntaxErrors(document);
-    if (syntaxErrors.length > 0) {
-        throw createFaultError(
-            syntaxErrors.map(({offset, message}) => ({
-                line: lineCounter.linePos(offset).line,
-                description: `invalid YAML: ${message}`,
-            })),
-        );
-    }
-    return {document, lineCounter};
-}
 
 /** Finds `color: #d24b4e` and `body: Order #12`. A comment with a space after its # is taken as intended. */
 function findTruncatedValues(text: string, node: unknown, path: string): Fault[] {
@@ -68,7 +32,8 @@ function convertToFault({path = '', type, message}: ValidationError): Fault {
 }
 
 /** Throws an `AdminError` that lists every fault of the file. */
-export function parseWorkspaceDefinition(text: string): ParsedDefinition {
+export function parseWorkspaceDefinition(fileText: string): ParsedDefinition {
+    const text = fileText.replace(/\r\n?/g, '\n');
     const source = parseSource(text);
     const faults = findTruncatedValues(text, source.document.contents, '');
     try {
