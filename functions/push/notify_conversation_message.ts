@@ -8,8 +8,8 @@ import {getCollection, getMessagesCollection} from '../collections';
 import type {WorkspaceContext} from '../services';
 import {sendAlerts} from './send_alerts';
 
-/** A customer message can be committed with lines for the status, the team, an unassignment and an assignment. */
-const MAX_LINES_PER_CUSTOMER_MESSAGE = 4;
+/** A customer message can be committed with lines for the reopening, an unassignment and an assignment. */
+const MAX_LINES_PER_CUSTOMER_MESSAGE = 3;
 const MAX_UNASSIGNED_SUBSCRIBERS = 500;
 
 type Audience = {kind: AlertKind; agentIds: string[]};

@@ -1,3 +1,5 @@
+import {deleteDoc, doc, getDoc, setDoc, updateDoc} from 'firebase/firestore/lite';
+
 import {AVAILABILITIES, LANGUAGES} from '@domain/agent';
 import {buildAgent} from '@test/factories/documents';
 
@@ -10,11 +12,11 @@ beforeAll(async () => {
 });
 
 function getOwnReference({id, client}) {
-    return client.doc(workspace.getPath('agents', id));
+    return doc(client, workspace.getPath('agents', id));
 }
 
 it('lets a deactivated agent read their own document', async () => {
-    const snapshot = await getOwnReference(workspace.callers.deactivated).get();
+    const snapshot = await getDoc(getOwnReference(workspace.callers.deactivated));
 
     expect(snapshot.data()).toMatchObject({is_active: false});
 });
@@ -22,7 +24,9 @@ it('lets a deactivated agent read their own document', async () => {
 it.each([...AVAILABILITIES.map((availability) => ({availability})), ...LANGUAGES.map((language) => ({language}))])(
     'lets active staff set their own %j',
     async (fields) => {
-        expect(await getAllowedCallers(workspace, (caller) => getOwnReference(caller).update(fields))).toEqual(STAFF);
+        expect(await getAllowedCallers(workspace, (caller) => updateDoc(getOwnReference(caller), fields))).toEqual(
+            STAFF,
+        );
     },
 );
 
@@ -36,7 +40,7 @@ it.each([
     {language: 'fr'},
     {availability: 'busy', extension: '204'},
 ])('lets nobody set their own %j', async (fields) => {
-    expect(await getAllowedCallers(workspace, (caller) => getOwnReference(caller).update(fields))).toEqual([]);
+    expect(await getAllowedCallers(workspace, (caller) => updateDoc(getOwnReference(caller), fields))).toEqual([]);
 });
 
 it.each([
@@ -46,23 +50,23 @@ it.each([
     ['supervisor', {is_active: false}],
     ['deactivated', {is_active: true}],
 ])('does not let the %s caller set their own %j', async (callerName, fields) => {
-    expect(await isAllowed(getOwnReference(workspace.callers[callerName]).update(fields))).toBe(false);
+    expect(await isAllowed(updateDoc(getOwnReference(workspace.callers[callerName]), fields))).toBe(false);
 });
 
 it('lets nobody set the availability of a colleague', async () => {
     const path = workspace.getPath('agents', workspace.colleague.id);
 
-    expect(await getAllowedCallers(workspace, ({client}) => client.doc(path).update({availability: 'busy'}))).toEqual(
-        [],
-    );
+    expect(
+        await getAllowedCallers(workspace, ({client}) => updateDoc(doc(client, path), {availability: 'busy'})),
+    ).toEqual([]);
 });
 
 it.each(['stranger', 'otherWorkspace'])('does not let the %s caller create their own document', async (callerName) => {
     const caller = workspace.callers[callerName];
 
-    expect(await isAllowed(getOwnReference(caller).set(buildAgent({id: caller.id})))).toBe(false);
+    expect(await isAllowed(setDoc(getOwnReference(caller), buildAgent({id: caller.id})))).toBe(false);
 });
 
 it('lets nobody delete their own document', async () => {
-    expect(await getAllowedCallers(workspace, (caller) => getOwnReference(caller).delete())).toEqual([]);
+    expect(await getAllowedCallers(workspace, (caller) => deleteDoc(getOwnReference(caller)))).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import {and, collection, getCountFromServer, getDocs, limit, or, orderBy, query, where} from 'firebase/firestore';
+import {and, collection, getCount, getDocs, limit, or, orderBy, query, where} from 'firebase/firestore/lite';
 
 import {createRulesWorkspace, CUSTOMER_STAFF, getAllowedCallers, STAFF} from './rules_fixture';
 
@@ -63,7 +63,7 @@ describe.each(CONVERSATION_QUERIES)('%s, for %j', (description, expectedCallers,
 
     it('can be counted', async () => {
         const allowedCallers = await getAllowedCallers(workspace, ({id, client}) =>
-            getCountFromServer(buildQuery(client, 'conversations', ...buildFilters(id))),
+            getCount(buildQuery(client, 'conversations', ...buildFilters(id))),
         );
 
         expect(allowedCallers).toEqual(expectedCallers);

@@ -1,3 +1,5 @@
+import {deleteDoc, doc, getDoc, setDoc, updateDoc} from 'firebase/firestore/lite';
+
 import {createConversation, updateDocument} from '@test/factories/workspace';
 
 import {CLIENT_DOCUMENT_BUILDERS} from './client_documents';
@@ -16,7 +18,7 @@ beforeAll(async () => {
 async function buildTarget(collectionName, ownerId = workspace.agent.id) {
     const conversation = await createConversation(workspace);
     const {path, data} = CLIENT_DOCUMENT_BUILDERS[collectionName](ownerId, conversation.id);
-    return {conversation, data, reference: workspace.callers.agent.client.doc(workspace.getPath(path))};
+    return {conversation, data, reference: doc(workspace.callers.agent.client, workspace.getPath(path))};
 }
 
 describe.each(Object.keys(CLIENT_DOCUMENT_BUILDERS))('%s', (collectionName) => {
@@ -25,27 +27,27 @@ describe.each(Object.keys(CLIENT_DOCUMENT_BUILDERS))('%s', (collectionName) => {
     it('refuses an unknown field', async () => {
         const {reference, data} = await buildTarget(collectionName);
 
-        expect(await isAllowed(reference.set({...data, role: 'supervisor'}))).toBe(false);
+        expect(await isAllowed(setDoc(reference, {...data, role: 'supervisor'}))).toBe(false);
     });
 
     it.each(fieldNames)('refuses a document without %s', async (fieldName) => {
         const {reference, data} = await buildTarget(collectionName);
         const {[fieldName]: omitted, ...otherFields} = data;
 
-        expect(await isAllowed(reference.set(otherFields))).toBe(false);
+        expect(await isAllowed(setDoc(reference, otherFields))).toBe(false);
     });
 
     it.each(fieldNames)('refuses a list as %s', async (fieldName) => {
         const {reference, data} = await buildTarget(collectionName);
 
-        expect(await isAllowed(reference.set({...data, [fieldName]: [data[fieldName]]}))).toBe(false);
+        expect(await isAllowed(setDoc(reference, {...data, [fieldName]: [data[fieldName]]}))).toBe(false);
     });
 
     it('accepts the same write twice', async () => {
         const {reference, data} = await buildTarget(collectionName);
-        await reference.set(data);
+        await setDoc(reference, data);
 
-        expect(await isAllowed(reference.set(data))).toBe(true);
+        expect(await isAllowed(setDoc(reference, data))).toBe(true);
     });
 });
 
@@ -70,13 +72,13 @@ it.each([
 ])('refuses %s with %s', async (collectionName, description, fields) => {
     const {reference, data} = await buildTarget(collectionName);
 
-    expect(await isAllowed(reference.set({...data, ...fields}))).toBe(false);
+    expect(await isAllowed(setDoc(reference, {...data, ...fields}))).toBe(false);
 });
 
 it.each([-10, 10])('accepts a viewer marker from a clock that is off by %i minutes', async (offsetMinutes) => {
     const {reference, data} = await buildTarget('viewers');
 
-    expect(await isAllowed(reference.set({...data, expires_at: data.expires_at + offsetMinutes * MINUTE_MS}))).toBe(
+    expect(await isAllowed(setDoc(reference, {...data, expires_at: data.expires_at + offsetMinutes * MINUTE_MS}))).toBe(
         true,
     );
 });
@@ -85,32 +87,32 @@ it.each(['callLogs', 'pushRegistrations'])("refuses to overwrite a colleague's %
     const {reference, data} = await buildTarget(name, workspace.colleague.id);
     await workspace.firestore.doc(reference.path).set(data);
 
-    expect(await isAllowed(reference.set({...data, agent_id: workspace.agent.id}))).toBe(false);
+    expect(await isAllowed(setDoc(reference, {...data, agent_id: workspace.agent.id}))).toBe(false);
 });
 
 it.each(['callLogs', 'pushRegistrations'])("refuses to transfer one's own %s to a colleague", async (name) => {
     const {reference, data} = await buildTarget(name);
-    await reference.set(data);
+    await setDoc(reference, data);
 
-    expect(await isAllowed(reference.update({agent_id: workspace.colleague.id}))).toBe(false);
+    expect(await isAllowed(updateDoc(reference, {agent_id: workspace.colleague.id}))).toBe(false);
 });
 
 it('lets an agent read their preferences before they exist', async () => {
     const {id, client} = workspace.callers.restricted;
 
-    expect((await client.doc(workspace.getPath('notificationPrefs', id)).get()).exists).toBe(false);
+    expect((await getDoc(doc(client, workspace.getPath('notificationPrefs', id)))).exists()).toBe(false);
 });
 
 it('lets an agent delete a push registration that no longer exists', async () => {
     const {reference} = await buildTarget('pushRegistrations');
 
-    expect(await isAllowed(reference.delete())).toBe(true);
+    expect(await isAllowed(deleteDoc(reference))).toBe(true);
 });
 
 it('lets an agent delete their viewer marker after losing access to the conversation', async () => {
     const {conversation, reference, data} = await buildTarget('viewers');
-    await reference.set(data);
+    await setDoc(reference, data);
     await updateDocument(workspace, 'conversations', conversation.id, {assignee_agent_id: workspace.colleague.id});
 
-    expect(await isAllowed(reference.delete())).toBe(true);
+    expect(await isAllowed(deleteDoc(reference))).toBe(true);
 });

@@ -1,6 +1,20 @@
 import {randomUUID} from 'node:crypto';
 import {dirname} from 'node:path/posix';
 
+import {
+    collection,
+    collectionGroup,
+    deleteDoc,
+    doc,
+    getDoc,
+    getDocs,
+    limit,
+    query,
+    setDoc,
+    updateDoc,
+    where,
+} from 'firebase/firestore/lite';
+
 import {buildAgent, buildConversation} from '@test/factories/documents';
 import {createConversation} from '@test/factories/workspace';
 
@@ -22,6 +36,7 @@ const BUILDERS = {
     alerts: defineServerDocument('alerts', (ownerId) => ({agent_id: ownerId})),
     attachments: defineServerDocument('attachments', () => ({conversation_id: CONVERSATION_ID})),
     conversations: defineServerDocument('conversations', () => buildConversation()),
+    deferredEvents: defineServerDocument(`conversations/${CONVERSATION_ID}/deferredEvents`),
     memberChats: defineServerDocument('memberChats', (ownerId) => ({member_ids: [ownerId, 'peer']})),
     memberMessages: defineServerDocument('memberMessages', (ownerId) => ({member_ids: [ownerId, 'peer']})),
     messages: defineServerDocument(`conversations/${CONVERSATION_ID}/messages`),
@@ -70,18 +85,23 @@ const ACCESS_TABLE = [
     ['readMarkers', 'colleague', {}],
     ['channelSecrets', 'workspace', {}],
     ['lineSecrets', 'workspace', {}],
+    ['clientIdClaims', 'workspace', {}],
+    ['contactPhones', 'workspace', {}],
+    ['contactSearchIndex', 'workspace', {}],
+    ['messageSearchIndex', 'workspace', {}],
+    ['deferredEvents', 'workspace', {}],
     ['unknownCollection', 'workspace', {}],
 ];
 
 const OPERATIONS = {
-    get: (client, {path}) => client.doc(path).get(),
+    get: (client, {path}) => getDoc(doc(client, path)),
     list: (client, {path, filter}) => {
-        const collection = client.collection(dirname(path));
-        return (filter ? collection.where(...filter) : collection).limit(1).get();
+        const filters = filter ? [where(...filter)] : [];
+        return getDocs(query(collection(client, dirname(path)), ...filters, limit(1)));
     },
-    create: (client, {path, data}) => client.doc(path).set(data),
-    update: (client, {path, data}) => client.doc(path).update(data),
-    delete: (client, {path}) => client.doc(path).delete(),
+    create: (client, {path, data}) => setDoc(doc(client, path), data),
+    update: (client, {path, data}) => updateDoc(doc(client, path), data),
+    delete: (client, {path}) => deleteDoc(doc(client, path)),
 };
 
 let workspace;
@@ -118,15 +138,15 @@ describe.each(ACCESS_TABLE)('%s of the %s', (collectionName, owner, access) => {
 });
 
 it.each([
-    ['reading the workspace', STAFF, ({client}) => client.doc(workspace.getPath()).get()],
-    ['listing workspaces', [], ({client}) => client.collection('workspaces').get()],
-    ['creating a workspace', [], ({client}) => client.doc(`workspaces/${randomUUID()}`).set({plan: 'enterprise'})],
-    ['changing the plan', [], ({client}) => client.doc(workspace.getPath()).update({plan: 'enterprise'})],
-    ['deleting the workspace', [], ({client}) => client.doc(workspace.getPath()).delete()],
-    ['reading channel routes', [], ({client}) => client.collection('channelRoutes').get()],
-    ['writing a channel route', [], ({client}) => client.doc('channelRoutes/whatsapp_1').set({workspace_id: 'w'})],
-    ['reading messages across conversations', [], ({client}) => client.collectionGroup('messages').get()],
-    ['reading contacts across workspaces', [], ({client}) => client.collectionGroup('contacts').get()],
+    ['reading the workspace', STAFF, ({client}) => getDoc(doc(client, workspace.getPath()))],
+    ['listing workspaces', [], ({client}) => getDocs(collection(client, 'workspaces'))],
+    ['creating a workspace', [], ({client}) => setDoc(doc(client, `workspaces/${randomUUID()}`), {plan: 'enterprise'})],
+    ['changing the plan', [], ({client}) => updateDoc(doc(client, workspace.getPath()), {plan: 'enterprise'})],
+    ['deleting the workspace', [], ({client}) => deleteDoc(doc(client, workspace.getPath()))],
+    ['reading channel routes', [], ({client}) => getDocs(collection(client, 'channelRoutes'))],
+    ['writing a channel route', [], ({client}) => setDoc(doc(client, 'channelRoutes/whatsapp_1'), {workspace_id: 'w'})],
+    ['reading messages across conversations', [], ({client}) => getDocs(collectionGroup(client, 'messages'))],
+    ['reading contacts across workspaces', [], ({client}) => getDocs(collectionGroup(client, 'contacts'))],
 ])('allows %s to %j', async (description, expectedCallers, sendRequest) => {
     expect(await getAllowedCallers(workspace, sendRequest)).toEqual(expectedCallers);
 });

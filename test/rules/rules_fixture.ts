@@ -3,9 +3,10 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
-import {setLogLevel} from 'firebase/firestore';
+import {deleteApp, getApps, initializeApp} from 'firebase/app';
+import {connectFirestoreEmulator, getFirestore, setLogLevel} from 'firebase/firestore/lite';
 
-import {PROJECT_ID} from '@dev/addresses';
+import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '@dev/addresses';
 import {getWorkspacePath} from '@domain/collections';
 import {getAdminFirestore} from '@test/factories/admin_app';
 import {buildAgent} from '@test/factories/documents';
@@ -18,16 +19,22 @@ export const CUSTOMER_STAFF = ['supervisor', 'agent'];
 export const STAFF = [...CUSTOMER_STAFF, 'restricted'];
 export const CALLER_NAMES = [...STAFF, 'deactivated', 'otherWorkspace', 'stranger', 'signedOut'];
 
-let environment;
-
 beforeAll(async () => {
     // The SDK logs every denied request.
     setLogLevel('silent');
     const rules = readFileSync(join(__dirname, '../../firestore.rules'), 'utf8');
-    environment = await initializeTestEnvironment({projectId: RULES_PROJECT_ID, firestore: {rules}});
+    const environment = await initializeTestEnvironment({projectId: RULES_PROJECT_ID, firestore: {rules}});
+    await environment.cleanup();
 });
 
-afterAll(() => environment.cleanup());
+afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+/** The lite SDK sends each operation as one request; the full SDK can go offline under many concurrent denials. */
+function createClient(uid) {
+    const client = getFirestore(initializeApp({projectId: RULES_PROJECT_ID}, randomUUID()));
+    connectFirestoreEmulator(client, LOOPBACK_HOST, PORTS.firestore, uid === null ? {} : {mockUserToken: {sub: uid}});
+    return client;
+}
 
 /** Creates a workspace with one caller for each of `CALLER_NAMES`: their agent fields, and `client` to act as them. */
 export async function createRulesWorkspace() {
@@ -45,11 +52,7 @@ export async function createRulesWorkspace() {
     const callers = Object.fromEntries(
         CALLER_NAMES.map((name) => {
             const agent = agents[name];
-            const context =
-                name === 'signedOut'
-                    ? environment.unauthenticatedContext()
-                    : environment.authenticatedContext(agent.id);
-            return [name, {...agent, client: context.firestore()}];
+            return [name, {...agent, client: createClient(name === 'signedOut' ? null : agent.id)}];
         }),
     );
     return {...workspace, callers, getPath: (...segments) => getWorkspacePath(workspace.workspaceId, ...segments)};
