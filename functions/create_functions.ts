@@ -15,6 +15,7 @@ import {startConversation} from './conversations/start_conversation';
 import {updateConversation} from './conversations/update_conversation';
 import {createDownloadUrl} from './media/create_download_url';
 import {createUploadUrl} from './media/create_upload_url';
+import {sendMemberMessage} from './member_messages/send_member_message';
 import {cancelMessage} from './messages/cancel_message';
 import {handleMessageCreated} from './messages/handle_message_created';
 import {retryMessage} from './messages/retry_message';
@@ -77,6 +78,7 @@ export function createFunctions(getServices: () => ServerServices) {
         searchContacts: exposeCallable(searchContacts),
         createContact: exposeCallable(createContact),
         updateContact: exposeCallable(updateContact),
+        sendMemberMessage: exposeCallable(sendMemberMessage),
         createUploadUrl: exposeCallable(createUploadUrl),
         createDownloadUrl: exposeCallable(createDownloadUrl),
         getLineCredentials: exposeCallable(getLineCredentials),
