@@ -14,7 +14,8 @@ type WavAudio = {bytes: Uint8Array; duration_s: number; waveform: number[]};
 async function decodeToMonoSamples(oggBytes: Uint8Array): Promise<Int16Array> {
     const parser = new CodecParser<OggPage>('audio/ogg', {enableFrameCRC32: false});
     const frames = parser.parseAll(oggBytes).flatMap((page) => page.codecFrames);
-    if (frames.length === 0 || parser.codec !== 'opus') {
+    const isOpus = frames[0] !== undefined && 'preSkip' in frames[0].header;
+    if (!isOpus) {
         throw new Error('oggBytes holds no Opus frame');
     }
     const durationSeconds = frames.reduce((sum, frame) => sum + frame.duration, 0) / 1000;

@@ -3,9 +3,12 @@ import * as logger from 'firebase-functions/logger';
 
 import type {Attachment, AttachmentRecord} from '@domain/attachment';
 import {DomainError} from '@domain/errors';
-import type {Message} from '@domain/message';
+import {buildMessagePreview, type Message} from '@domain/message';
 
 import {getCollection, getMessagesCollection} from '../collections';
+import {getConversationSnapshot} from '../conversations/conversation_lookup';
+import {beginUpdate, saveConversation} from '../conversations/conversation_update';
+import {runOptimisticTransaction, writeIfUnchanged} from '../optimistic_transaction';
 import type {WorkspaceContext} from '../services';
 import {prepareInboundFile} from './prepare_inbound_file';
 
@@ -17,7 +20,7 @@ const RETRY_OPTIONS = {
 };
 
 async function copyFile(context: WorkspaceContext, record: AttachmentRecord): Promise<Partial<Attachment>> {
-    const conversation = (await getCollection(context, 'conversations').doc(record.conversation_id).get()).data();
+    const conversation = (await getConversationSnapshot(context, record.conversation_id)).data();
     const channel =
         conversation && (await getCollection(context, 'channels').doc(conversation.channel_id).get()).data();
     if (!channel || record.source === null) {
@@ -30,17 +33,27 @@ async function copyFile(context: WorkspaceContext, record: AttachmentRecord): Pr
 }
 
 /** A repeated trigger can run at the same time, so a failure never replaces `stored`. */
-async function saveCopyResult(context: WorkspaceContext, record: AttachmentRecord, result: Partial<Attachment>) {
-    const messageReference = getMessagesCollection(context, record.conversation_id).doc(record.message_id);
-    await context.firestore.runTransaction(async (transaction) => {
-        const attachments = (await transaction.get(messageReference)).data()?.attachments ?? [];
-        if (!attachments.some(({id, state}) => id === record.id && state !== 'stored')) {
+function saveCopyResult(context: WorkspaceContext, record: AttachmentRecord, result: Partial<Attachment>) {
+    return runOptimisticTransaction(context.firestore, async (batch) => {
+        const conversationSnapshot = await getConversationSnapshot(context, record.conversation_id);
+        const snapshot = await getMessagesCollection(context, record.conversation_id).doc(record.message_id).get();
+        const previous = snapshot.data();
+        if (!previous?.attachments.some(({id, state}) => id === record.id && state !== 'stored')) {
             return;
         }
-        transaction.update(getCollection(context, 'attachments').doc(record.id), result);
-        transaction.update(messageReference, {
-            attachments: attachments.map((entry) => (entry.id === record.id ? {...entry, ...result} : entry)),
-        });
+        const attachments = previous.attachments.map((entry) =>
+            entry.id === record.id ? {...entry, ...result} : entry,
+        );
+        const message = {...previous, attachments};
+        writeIfUnchanged(batch, snapshot, message);
+        batch.update(getCollection(context, 'attachments').doc(record.id), result);
+
+        // The Inbox row shows a voice note's duration, which is known only now.
+        const conversation = conversationSnapshot.data();
+        if (result.duration_s && conversation?.last_message?.message_id === message.id) {
+            const update = beginUpdate({...conversation, last_message: buildMessagePreview(message)});
+            saveConversation(batch, context, conversationSnapshot, update);
+        }
     });
 }
 

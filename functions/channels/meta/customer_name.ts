@@ -1,0 +1,40 @@
+import * as logger from 'firebase-functions/logger';
+import {object} from 'yup';
+
+import type {Channel} from '@domain/channel';
+
+import {getCustomerConversationSnapshot} from '../../conversations/conversation_lookup';
+import type {ChannelEvent} from '../channel_event';
+import {labelSchema, matchesSchema} from '../event_fields';
+import {getAuthorizationHeaders, getGraphNode, type GraphApi} from './graph_api';
+
+const PROFILE_TIMEOUT_MS = 1500;
+
+const profileSchema = object({name: labelSchema, username: labelSchema}).required();
+
+async function fetchProfileName(api: GraphApi, channel: Channel, customerId: string): Promise<string | null> {
+    const headers = await getAuthorizationHeaders(api, channel);
+    if (!headers) {
+        return null;
+    }
+    const path = `${encodeURIComponent(customerId)}?fields=${channel.type === 'instagram' ? 'name,username' : 'name'}`;
+    const profile = await getGraphNode(api, {path, headers, timeoutMs: PROFILE_TIMEOUT_MS});
+    return matchesSchema(profileSchema, profile) ? profile.name || profile.username || null : null;
+}
+
+/** Messenger and Instagram webhooks carry no name. Only a customer's first message waits for the look-up. */
+export async function addCustomerName(api: GraphApi, channel: Channel, event: ChannelEvent): Promise<ChannelEvent> {
+    if (event.type !== 'message' || channel.type === 'whatsapp') {
+        return event;
+    }
+    try {
+        const database = {firestore: api.firestore, workspaceId: channel.workspace_id};
+        const {exists} = await getCustomerConversationSnapshot(database, channel.id, event.external_customer_id);
+        return exists
+            ? event
+            : {...event, customer_name: await fetchProfileName(api, channel, event.external_customer_id)};
+    } catch (error) {
+        logger.warn(`profile look-up on channel (${channel.workspace_id}/${channel.id}) failed: ${String(error)}`);
+        return event;
+    }
+}
