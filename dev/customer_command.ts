@@ -4,12 +4,12 @@ import {CHANNEL_TYPES} from '@domain/channel';
 
 import {runCommand} from './backend/run_command';
 import {isBackendRunning} from './backend/start_backend';
-import {SEED_ADDRESS} from './seed/logins';
+import {getSeedLogins} from './seed/logins';
 import {fetchCustomerDeliveries, postCustomerInput} from './stand_in/client';
 import {SAMPLE_NAMES} from './stand_in/samples';
 
 const OPTIONS = {
-    workspace: {type: 'string', default: SEED_ADDRESS},
+    workspace: {type: 'string', default: getSeedLogins().supervisor.address},
     channel: {type: 'string', default: 'whatsapp'},
     name: {type: 'string', default: 'Salma Idris'},
     phone: {type: 'string', default: '+966500000099'},

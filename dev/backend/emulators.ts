@@ -20,6 +20,8 @@ const CLI_ENVIRONMENT = {
     XDG_CONFIG_HOME: EMULATOR_DIRECTORY,
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',
+    // Each load of the functions would otherwise ask the registry for the latest firebase-functions, and block.
+    npm_config_offline: 'true',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '90',
     // Without a limit, every concurrent request starts a worker process of its own.

@@ -28,9 +28,17 @@ export function runCommand(main: (signal: AbortSignal) => Promise<number>): void
 }
 
 /** Runs a Node script on this terminal until it exits or `signal` aborts. Resolves to its exit code. */
-export async function runNodeScript(args: string[], signal: AbortSignal): Promise<number> {
+export async function runNodeScript(
+    args: string[],
+    signal: AbortSignal,
+    environment: Record<string, string> = {},
+): Promise<number> {
     signal.throwIfAborted();
-    const child = spawn(process.execPath, args, {cwd: ROOT_DIRECTORY, stdio: 'inherit'});
+    const child = spawn(process.execPath, args, {
+        cwd: ROOT_DIRECTORY,
+        env: {...process.env, ...environment},
+        stdio: 'inherit',
+    });
     signal.addEventListener('abort', () => child.kill('SIGINT'));
     await once(child, 'exit');
     return child.exitCode ?? INTERRUPTED_EXIT_CODE;

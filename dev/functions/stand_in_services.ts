@@ -14,11 +14,6 @@ import {
     putMedia,
 } from '../stand_in/client';
 
-const connector: ChannelConnector = {
-    sendMessage: postChannelDelivery,
-    downloadMedia: (_channel, source) => getMedia(source),
-};
-
 const objectStore: ObjectStore = {
     createUploadUrl: async (key, {mime}) => ({url: getMediaUrl(key), headers: {'content-type': mime}}),
     createDownloadUrl: async (key) => getMediaUrl(key),
@@ -33,7 +28,8 @@ const pushRelay: PushRelay = {
     },
 };
 
-export function createStandInServices(firestore: Firestore): ServerServices {
+export function createStandInServices(firestore: Firestore, sendMessage = postChannelDelivery): ServerServices {
+    const connector: ChannelConnector = {sendMessage, downloadMedia: (_channel, source) => getMedia(source)};
     return {
         firestore,
         getCurrentTime: Date.now,
