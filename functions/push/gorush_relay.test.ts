@@ -2,6 +2,8 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {json} from 'node:stream/consumers';
 
+import {logger} from 'firebase-functions/logger';
+
 import {createGorushRelay} from './gorush_relay';
 
 const ALERT = {id: 'a1', workspace_id: 'w1', agent_id: 'omar', kind: 'assigned', subject_id: 'c1', created_at: 1};
@@ -88,7 +90,7 @@ it.each([
     ['android', 'The registration token is not a valid FCM registration token', ['android-device']],
     ['android', 'max capacity reached', []],
 ])('on %s, reports the error "%s" as the dead registrations %j', async (platform, error, expectedIds) => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(logger, 'warn').mockImplementation();
     const logs = [{notif_id: `${platform}-device`, type: 'failed-push', platform, token: '****', message: '', error}];
     const {relay} = await startRelayServer({logs});
 

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import {logger} from 'firebase-functions/logger';
 import {array, object, string} from 'yup';
 
 import {ANDROID_NOTIFICATION_CHANNEL_ID} from '@domain/notification';

@@ -1,5 +1,5 @@
 import {GrpcStatus, Timestamp} from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
+import {logger} from 'firebase-functions/logger';
 
 import type {Agent} from '@domain/agent';
 import type {Alert, AlertKind, PushRegistration} from '@domain/notification';
