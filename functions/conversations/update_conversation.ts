@@ -8,7 +8,8 @@ import {documentIdSchema, type Callable} from '../callable';
 import {runOptimisticTransaction} from '../optimistic_transaction';
 import {applyChanges} from './apply_changes';
 import {getConversationSnapshot, requireReadableConversation} from './conversation_lookup';
-import {beginUpdate, saveConversation} from './conversation_update';
+import {beginUpdate, saveConversation, setFields} from './conversation_update';
+import {getWaitingSinceOnReopening} from './waiting_time';
 
 const MAX_WAKE_TIME = Date.UTC(9999, 0);
 
@@ -45,7 +46,10 @@ export const updateConversation: Callable<'updateConversation'> = {
                 assertAssigneeChangeable(stored, context.caller);
             }
             const conversation = requireReadableConversation(context.caller, snapshot);
-            const update = await applyChanges(context, beginUpdate(conversation), changes);
+            let update = await applyChanges(context, beginUpdate(conversation), changes);
+            if (conversation.status === 'resolved' && update.conversation.status !== 'resolved') {
+                update = setFields(update, {waiting_since: await getWaitingSinceOnReopening(context, conversationId)});
+            }
             const hasEffect = update.newMessages.length > 0;
             return {revision: hasEffect ? saveConversation(batch, context, snapshot, update) : conversation.revision};
         }),

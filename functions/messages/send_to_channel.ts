@@ -1,4 +1,4 @@
-import {logger} from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 
 import type {Conversation} from '@domain/conversation';
 import type {Message} from '@domain/message';
@@ -45,7 +45,7 @@ export async function sendToChannel(context: WorkspaceContext, reply: Message): 
     } catch (error) {
         // error.message can quote the request, which holds message text.
         const errorName = error instanceof Error ? error.name : typeof error;
-        logger.warn('sendToChannel failed', {message_id: reply.id, error_name: errorName, hasCalledChannel});
+        logger.warn('sendToChannel failed', {message_id: reply.id, error_name: errorName});
         return hasCalledChannel ? {outcome: 'unknown'} : {outcome: 'retryable', code: 'unknown'};
     }
 }

@@ -5,10 +5,9 @@ import type {Delivery, Message} from '@domain/message';
 import {getMessagesCollection, type WorkspaceDatabase} from '../collections';
 import {getConversationSnapshot} from '../conversations/conversation_lookup';
 import {beginUpdate, saveConversation} from '../conversations/conversation_update';
+import {getRecentMessages, getUnansweredMessages, getWaitingSince} from '../conversations/waiting_time';
 import {runOptimisticTransaction, writeIfUnchanged} from '../optimistic_transaction';
 import {isAgentReply} from './message_queries';
-
-const MAX_UNANSWERED_MESSAGE_COUNT = 100;
 
 // An accepted reply can fail later, but one that the customer's phone has received cannot.
 const DELIVERY_ORDER: readonly Delivery[] = ['sending', 'unconfirmed', 'sent', 'failed', 'delivered', 'read'];
@@ -25,28 +24,17 @@ export function advanceDelivery(reply: Message, report: DeliveryReport): Message
     return {...reply, delivery: report.delivery, failure_code: failureCode, external_id: externalId};
 }
 
-function endsWaiting(message: Message): boolean {
-    const isResolution = message.event?.type === 'status_changed' && message.event.status === 'resolved';
-    return isResolution || (isAgentReply(message) && message.delivery !== 'failed');
-}
-
 /** Recomputes what depends on which replies have failed, given the new state of `reply`. */
 async function getFailureFields(
     database: WorkspaceDatabase,
     reply: Message,
 ): Promise<Pick<Conversation, 'waiting_since' | 'has_failed_reply'>> {
-    const {docs} = await getMessagesCollection(database, reply.conversation_id)
-        .orderBy('sequence', 'desc')
-        .limit(MAX_UNANSWERED_MESSAGE_COUNT)
-        .get();
-    const latestFirst = docs.map((snapshot) => (snapshot.id === reply.id ? reply : snapshot.data()));
-    const answerIndex = latestFirst.findIndex(endsWaiting);
-    const unanswered = answerIndex === -1 ? latestFirst : latestFirst.slice(0, answerIndex);
-    const sendTimes = unanswered
-        .filter((message) => message.sender_type === 'contact')
-        .map((message) => message.created_at);
+    const recentMessages = await getRecentMessages(database, reply.conversation_id);
+    const unanswered = getUnansweredMessages(
+        recentMessages.map((message) => (message.id === reply.id ? reply : message)),
+    );
     return {
-        waiting_since: sendTimes.length > 0 ? Math.min(...sendTimes) : null,
+        waiting_since: getWaitingSince(unanswered),
         has_failed_reply: [reply, ...unanswered].some(({delivery}) => delivery === 'failed'),
     };
 }

@@ -5,7 +5,7 @@ import {deliverMessages} from '../messages/deliver_messages';
 import {runIndependently} from '../run_independently';
 import type {ServerServices, WorkspaceContext} from '../services';
 
-const PAGE_SIZE = 100;
+export const PAGE_SIZE = 25;
 
 type ConversationTask = (context: WorkspaceContext, conversationId: string) => Promise<void>;
 
