@@ -3,12 +3,11 @@ import {C, UA, WebSocketInterface} from 'jssip';
 import type {LineCredentials} from '@domain/call_log';
 import {getErrorCode} from '@domain/errors';
 import type {LineState} from '@services/phone_line';
+import {getRetryDelayMs} from '@utils/retry_delay';
 
 const REGISTRATION_TIMEOUT_MS = 15_000;
 // The refresh is also what detects a socket that died without closing.
 const REGISTRATION_EXPIRY_SECONDS = 120;
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 type RegistrationOptions = {
     getCredentials: () => Promise<LineCredentials>;
@@ -41,9 +40,8 @@ export function createSipRegistration({getCredentials, onUserAgentCreated, onSta
     }
 
     function scheduleRetry() {
-        const delay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
         failureCount += 1;
-        timer = setTimeout(() => void startAttempt(), delay * (1 - Math.random() / 2));
+        timer = setTimeout(() => void startAttempt(), getRetryDelayMs(failureCount));
     }
 
     async function startAttempt() {
