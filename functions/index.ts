@@ -9,7 +9,7 @@ import {createWhatsAppConnector} from './channels/meta/whatsapp_connector';
 import {createWebchatConnector} from './channels/webchat/webchat_connector';
 import {createWebchatWebhook} from './channels/webchat/webchat_webhook';
 import {createFunctions} from './create_functions';
-import {createS3ObjectStore} from './media/s3_object_store';
+import type {ObjectStore} from './media/object_store';
 import {createGorushRelay} from './push/gorush_relay';
 import type {ServerServices} from './services';
 import {functionsRegion, readSettings, SECRETS} from './settings';
@@ -24,8 +24,22 @@ function getGraphApi(): GraphApi {
     return {firestore, baseUrl: readSettings().graphApiUrl};
 }
 
+/** Most requests touch no file, so they are spared the AWS SDK's load time. */
+function createLazyObjectStore(): ObjectStore {
+    let store: Promise<ObjectStore> | undefined;
+    function loadStore(): Promise<ObjectStore> {
+        store ??= import('./media/s3_object_store').then((s3) => s3.createS3ObjectStore(readSettings().mediaStore));
+        return store;
+    }
+    return {
+        createUploadUrl: async (...args) => (await loadStore()).createUploadUrl(...args),
+        createDownloadUrl: async (...args) => (await loadStore()).createDownloadUrl(...args),
+        getObjectInfo: async (...args) => (await loadStore()).getObjectInfo(...args),
+        putObject: async (...args) => (await loadStore()).putObject(...args),
+    };
+}
+
 function createServices(): ServerServices {
-    const {mediaStore, pushRelay} = readSettings();
     const messengerConnector = createMessengerConnector(getGraphApi());
     return {
         firestore,
@@ -36,8 +50,8 @@ function createServices(): ServerServices {
             instagram: messengerConnector,
             webchat: createWebchatConnector(firestore, Date.now),
         },
-        objectStore: createS3ObjectStore(mediaStore),
-        pushRelay: createGorushRelay(pushRelay),
+        objectStore: createLazyObjectStore(),
+        pushRelay: createGorushRelay(readSettings().pushRelay),
     };
 }
 

@@ -24,6 +24,7 @@ export const locationSchema = object({
     name: labelSchema,
     address: labelSchema,
 });
+export const UNKNOWN_MIME = 'application/octet-stream';
 export const MAX_ATTACHMENTS_PER_MESSAGE = 30;
 
 /** A list whose items are validated one by one, so that an invalid item does not reject the others. */
@@ -53,7 +54,7 @@ export function parseClientId(value: unknown): string | null {
 
 /** Removes parameters such as `; codecs=opus`. */
 export function normalizeMime(contentType: string | null | undefined): string {
-    return contentType?.split(';')[0]?.trim().toLowerCase() || 'application/octet-stream';
+    return contentType?.split(';')[0]?.trim().toLowerCase() || UNKNOWN_MIME;
 }
 
 export function buildInboundAttachment(file: {

@@ -16,7 +16,7 @@ const GIF_3_BY_2 = Buffer.from('GIF89a\x03\x00\x02\x00\x00\x00\x00;', 'latin1');
 async function receiveAttachments({type = 'image', bytes = GIF_3_BY_2, mime = 'image/gif', sources = ['4471']} = {}) {
     const context = await createServerContext();
     context.connector.downloadMedia.mockResolvedValue({bytes, mime});
-    const attachments = sources.map((source) => buildInboundAttachment({type, source}));
+    const attachments = sources.map((source) => buildInboundAttachment({type, source, mime: 'image/png'}));
     const channel = await getDocument(context, 'channels', 'whatsapp');
     const conversationId = await receiveMessage(context, channel, buildInboundMessage({attachments}));
     const readMessage = async () => (await getMessages(context, conversationId))[0];
@@ -33,6 +33,14 @@ it('stores the file and describes it in the message and in the record', async ()
     expect(context.objectStore.objects.get(storageKey)).toEqual({bytes: GIF_3_BY_2, mime: 'image/gif'});
     expect((await readMessage()).attachments).toMatchObject([expected]);
     expect(await getDocument(context, 'attachments', id)).toMatchObject(expected);
+});
+
+it('keeps the announced type when the download names none', async () => {
+    const {context, message, readMessage} = await receiveAttachments({mime: 'application/octet-stream'});
+
+    await copyInboundMedia(context, message);
+
+    expect((await readMessage()).attachments).toMatchObject([{mime: 'image/png'}]);
 });
 
 it('downloads nothing when the trigger is repeated', async () => {

@@ -5,6 +5,7 @@ import type {Attachment, AttachmentRecord} from '@domain/attachment';
 import {DomainError} from '@domain/errors';
 import {buildMessagePreview, type Message} from '@domain/message';
 
+import {UNKNOWN_MIME} from '../channels/event_fields';
 import {getCollection, getMessagesCollection} from '../collections';
 import {getConversationSnapshot} from '../conversations/conversation_lookup';
 import {beginUpdate, saveConversation} from '../conversations/conversation_update';
@@ -27,7 +28,8 @@ async function copyFile(context: WorkspaceContext, record: AttachmentRecord): Pr
         throw new DomainError('not_found', `attachment (${record.id}) has no channel or no source`);
     }
     const download = await context.channelConnectors[channel.type].downloadMedia(channel, record.source);
-    const {bytes, ...metadata} = await prepareInboundFile(record, download);
+    const mime = download.mime === UNKNOWN_MIME ? record.mime : download.mime;
+    const {bytes, ...metadata} = await prepareInboundFile(record, {...download, mime});
     await context.objectStore.putObject(record.storage_key, bytes, metadata.mime);
     return {...metadata, size_bytes: bytes.length, state: 'stored'};
 }

@@ -60,7 +60,7 @@ function parseMessage(item: Item, message: InferType<typeof messageSchema> & {te
     };
 }
 
-function parseReceipt({sender, delivery, read}: Item): ChannelEvent | null {
+function parseReceipt({sender, timestamp, delivery, read}: Item): ChannelEvent | null {
     const {watermark = null, mid = null} = read ?? delivery ?? {};
     if (watermark === null && mid === null) {
         return null;
@@ -72,7 +72,8 @@ function parseReceipt({sender, delivery, read}: Item): ChannelEvent | null {
         failure_code: null,
         client_id: null,
         external_id: mid,
-        watermark,
+        // Reading one message on Instagram implies the earlier ones.
+        watermark: watermark ?? timestamp ?? null,
     };
 }
 

@@ -112,6 +112,12 @@ it.each([
     });
 });
 
+it('shows an edit as a new message that quotes the original', () => {
+    const edit = {original_message_id: 'wamid.1', message: {type: 'text', text: {body: 'Two lamps'}}};
+
+    expect(parseMessage({type: 'edit', edit})).toMatchObject({body: 'Two lamps', quoted_external_id: 'wamid.1'});
+});
+
 it('attributes an echo from the WhatsApp Business app to its recipient', () => {
     const [event] = parseValue({message_echoes: [buildWhatsAppMessage({from: '966110000000', to: CUSTOMER_NUMBER})]});
 

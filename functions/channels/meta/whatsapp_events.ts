@@ -56,6 +56,7 @@ const messageSchema = object({
     to_user_id: customerIdSchema,
     group_id: string(),
     context: object({id: messageIdSchema.optional()}).optional(),
+    edit: object({original_message_id: messageIdSchema, message: object()}).optional(),
     reaction: object({message_id: messageIdSchema, emoji: labelSchema}).optional(),
 }).required();
 
@@ -102,8 +103,9 @@ function parseMessage(message: unknown, contacts: Contact[], isEcho: boolean): C
         is_echo: isEcho,
         client_id: null,
         sent_at: Number(message.timestamp) * 1000,
-        quoted_external_id: message.context?.id ?? null,
-        ...parseWhatsAppMessageParts(message),
+        // An edit becomes a new message that quotes the original, so the thread keeps what the agent answered.
+        quoted_external_id: message.edit?.original_message_id ?? message.context?.id ?? null,
+        ...parseWhatsAppMessageParts(message.edit?.message ?? message),
     };
 }
 
