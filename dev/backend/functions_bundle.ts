@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import {context, type BuildResult} from 'esbuild';
 
+import {dependencies} from '@functions/package.json';
+
 import {FUNCTIONS_BUNDLE_DIRECTORY, ROOT_DIRECTORY} from './paths';
 
 /** Every write makes the Functions emulator restart its workers. */
@@ -22,7 +24,6 @@ function writeOutputFiles({outputFiles = []}: BuildResult): void {
 /** Bundles the functions' dev entry, and again on every change. Resolves to the function that stops watching. */
 export async function watchFunctionsBundle(): Promise<() => Promise<void>> {
     mkdirSync(FUNCTIONS_BUNDLE_DIRECTORY, {recursive: true});
-    const {dependencies} = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'functions/package.json'), 'utf8'));
     const manifest = JSON.stringify({main: 'index.js', dependencies});
     writeFileIfChanged(path.join(FUNCTIONS_BUNDLE_DIRECTORY, 'package.json'), Buffer.from(manifest));
 

@@ -15,8 +15,8 @@ import {
 } from '../stand_in/client';
 
 const objectStore: ObjectStore = {
-    createUploadUrl: async (key, {mime}) => ({url: getMediaUrl(key), headers: {'content-type': mime}}),
-    createDownloadUrl: async (key) => getMediaUrl(key),
+    createUploadUrl: (key, {mime}) => Promise.resolve({url: getMediaUrl(key), headers: {'content-type': mime}}),
+    createDownloadUrl: (key) => Promise.resolve(getMediaUrl(key)),
     getObjectInfo: getMediaInfo,
     putObject: putMedia,
 };

@@ -22,10 +22,11 @@ export type SeedContext = WorkspaceContext &
     };
 
 /** The channel stand-in shows only what is sent after seeding. */
-const acceptWithoutSending: ChannelConnector['sendMessage'] = async () => ({
-    outcome: 'sent',
-    external_id: randomUUID(),
-});
+const acceptWithoutSending: ChannelConnector['sendMessage'] = () =>
+    Promise.resolve({
+        outcome: 'sent',
+        external_id: randomUUID(),
+    });
 
 export async function createSeedContext(firestore: Firestore, workspace: AppliedWorkspace): Promise<SeedContext> {
     const {workspaceId, labelIds, teamIds} = workspace;
@@ -38,7 +39,9 @@ export async function createSeedContext(firestore: Firestore, workspace: Applied
         workspaceId,
         labelIds,
         teamIds,
-        staffByName: Object.fromEntries(agents.docs.map((agent) => [agent.data().email.split('@')[0], agent.data()])),
+        staffByName: Object.fromEntries(
+            agents.docs.map((agent) => [agent.data().email.replace(/@.*/, ''), agent.data()]),
+        ),
         channelsByType: Object.fromEntries(channels.docs.map((channel) => [channel.data().type, channel.data()])),
     };
 }

@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
 
-import {json, Router} from 'express';
+import {json, Router, type Request} from 'express';
 import {object, string} from 'yup';
 
 import type {SendResult} from '@functions/channels/channel_connector';
 
 import {CHANNEL_OUTCOMES, type ChannelBehavior, type ChannelDelivery} from './protocol';
+
+type DeliveryRequest = Request<{workspaceId: string}, unknown, Omit<ChannelDelivery, 'result' | 'received_at'>>;
 
 const channelBehaviorSchema = object({outcome: string().required().oneOf(CHANNEL_OUTCOMES)});
 
@@ -46,7 +48,7 @@ export function createChannelRoutes(): Router {
         .get((request, response) => {
             response.json(getDeliveries(request.params.workspaceId));
         })
-        .post(json(), (request, response) => {
+        .post(json(), (request: DeliveryRequest, response) => {
             const {workspaceId} = request.params;
             const result = buildSendResult(getBehavior(workspaceId));
             const delivery: ChannelDelivery = {...request.body, result, received_at: Date.now()};

@@ -21,6 +21,11 @@ async function fetchOrThrow(url: string, init: RequestInit = {}): Promise<Respon
     return response;
 }
 
+/** The one place where a response is given a type. The stand-in's routes use the same types. */
+function readJson<Body>(response: Response): Promise<Body> {
+    return response.json() as Promise<Body>;
+}
+
 function sendJson(method: 'POST' | 'PUT', url: string, body: unknown): Promise<Response> {
     return fetchOrThrow(url, {method, headers: {'content-type': 'application/json'}, body: JSON.stringify(body)});
 }
@@ -52,16 +57,16 @@ export async function postPushNotifications(notifications: PushNotification[]): 
 }
 
 export async function fetchPushNotifications(token: string): Promise<PushNotification[]> {
-    return (await fetchOrThrow(`${STAND_IN_URL}/push/${encodeURIComponent(token)}`)).json();
+    return readJson(await fetchOrThrow(`${STAND_IN_URL}/push/${encodeURIComponent(token)}`));
 }
 
 export async function postChannelDelivery(channel: Channel, message: OutboundMessage): Promise<SendResult> {
     const body = {channel_id: channel.id, channel: channel.type, message};
-    return (await sendJson('POST', `${STAND_IN_URL}/channel-deliveries/${channel.workspace_id}`, body)).json();
+    return readJson(await sendJson('POST', `${STAND_IN_URL}/channel-deliveries/${channel.workspace_id}`, body));
 }
 
 export async function fetchChannelDeliveries(workspaceId: string): Promise<ChannelDelivery[]> {
-    return (await fetchOrThrow(`${STAND_IN_URL}/channel-deliveries/${workspaceId}`)).json();
+    return readJson(await fetchOrThrow(`${STAND_IN_URL}/channel-deliveries/${workspaceId}`));
 }
 
 export async function setChannelBehavior(workspaceId: string, behavior: ChannelBehavior): Promise<void> {
@@ -83,5 +88,5 @@ export async function postCustomerInput(address: string, input: CustomerInput): 
 
 export async function fetchCustomerDeliveries(address: string, customer: CustomerFields): Promise<ChannelDelivery[]> {
     const response = await fetchOrThrow(getCustomerUrl(address, `thread?${new URLSearchParams(customer)}`));
-    return (await response.json()).deliveries;
+    return (await readJson<{deliveries: ChannelDelivery[]}>(response)).deliveries;
 }

@@ -48,7 +48,7 @@ export function createMediaRoutes(): Router {
             return;
         }
         objectsByKey.set(request.path, {
-            bytes: request.body ?? Buffer.alloc(0),
+            bytes: Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0),
             mime: request.get('content-type') ?? 'application/octet-stream',
         });
         response.sendStatus(200);

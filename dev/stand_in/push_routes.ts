@@ -1,4 +1,4 @@
-import {json, Router} from 'express';
+import {json, Router, type Request} from 'express';
 import {number} from 'yup';
 
 import type {PushNotification} from '@functions/push/push_relay';
@@ -11,9 +11,8 @@ export function createPushRoutes(): Router {
     const getNotifications = (token: string) => notificationsByToken.get(token) ?? [];
     const router = Router();
 
-    router.post('/push', json({limit: '5mb'}), (request, response) => {
-        const notifications: PushNotification[] = request.body;
-        for (const notification of notifications) {
+    router.post('/push', json({limit: '5mb'}), (request: Request<object, unknown, PushNotification[]>, response) => {
+        for (const notification of request.body) {
             const {token} = notification.registration;
             notificationsByToken.set(token, [...getNotifications(token), notification]);
         }
