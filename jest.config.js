@@ -27,7 +27,9 @@ function defineNodeProject(displayName, testMatch) {
         displayName,
         testMatch,
         testEnvironment: 'node',
-        transform: {'\\.tsx?$': '<rootDir>/test/setup/esbuild_transformer.js'},
+        transform: {'\\.[jt]sx?$': '<rootDir>/test/setup/esbuild_transformer.js'},
+        // The Opus decoder ships only as ES modules.
+        transformIgnorePatterns: ['/node_modules/(?!(opus-decoder|codec-parser|@wasm-audio-decoders)/)'],
         setupFiles: ['<rootDir>/test/setup/emulator_environment.ts'],
     };
 }
@@ -50,6 +52,7 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 
 module.exports = {
     testTimeout: 90_000,
+    forceExit: true,
     projects: [
         defineNodeProject('node', ['<rootDir>/{app,domain,functions,admin,dev,test/rules,test/server}/**/*.test.ts']),
         definePhoneProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/app/**/*.test.tsx']),

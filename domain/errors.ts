@@ -8,6 +8,7 @@ export const ERROR_CODES = [
     'server_busy',
     // Sign-in and session
     'unknown_workspace',
+    'workspace_unreachable',
     'wrong_credentials',
     'account_disabled',
     'too_many_attempts',
@@ -26,6 +27,7 @@ export const ERROR_CODES = [
     'message_empty',
     'message_too_long',
     'message_cancelled',
+    'message_already_sent',
     'reply_window_closed',
     'unfilled_variable',
     'member_unavailable',

@@ -11,6 +11,8 @@ export const MAX_MENTIONS_PER_NOTE = 50;
 export const MAX_LABELS_PER_DOCUMENT = 30;
 export const MAX_CHANGES_PER_REQUEST = 2 * MAX_LABELS_PER_DOCUMENT;
 export const MAX_MACRO_ACTIONS = 20;
+/** Staff, teams, labels, saved replies, macros and templates, each. */
+export const MAX_WORKSPACE_LIST_SIZE = 1000;
 export const MAX_CONTACT_FIELD_CHARACTERS = 200;
 
 export const MIN_SEARCH_CHARACTERS = 2;

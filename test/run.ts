@@ -1,11 +1,12 @@
 import {runCommand, runNodeScript} from '@dev/backend/run_command';
-import {isBackendRunning, startBackend} from '@dev/backend/start_backend';
 
-runCommand(async (signal) => {
-    const stopBackend = (await isBackendRunning()) ? null : await startBackend(signal);
-    try {
-        return await runNodeScript([require.resolve('jest/bin/jest'), ...process.argv.slice(2)], signal);
-    } finally {
-        await stopBackend?.();
-    }
-});
+import {runWithServers} from './servers';
+
+const jestArguments = process.argv.slice(2);
+const hasPreview = !jestArguments.includes('--selectProjects') || jestArguments.includes('browser');
+
+runCommand((signal) =>
+    runWithServers({hasPreview}, signal, () =>
+        runNodeScript([require.resolve('jest/bin/jest'), ...jestArguments], signal),
+    ),
+);

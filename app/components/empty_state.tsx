@@ -1,0 +1,71 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {useLocale} from '@i18n/locale_context';
+
+import {Button} from './button';
+import type {IconName} from './icon';
+import {Illustration} from './illustration';
+import {Text} from './text';
+
+type Props = {
+    icon: IconName;
+    title: string;
+    body?: string;
+    action?: {label: string; onPress: () => void};
+    isError?: boolean;
+};
+
+const styles = StyleSheet.create({
+    content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24},
+    title: {marginTop: 16},
+    body: {maxWidth: 320},
+    action: {marginTop: 12},
+});
+
+/** Fills its parent with an empty, error or no-access state. */
+export function EmptyState({icon, title, body, action, isError}: Props) {
+    return (
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps='handled'>
+            <Illustration icon={icon} isError={isError} />
+            <Text role='heading' size={20} weight='semibold' color='title' align='center' style={styles.title}>
+                {title}
+            </Text>
+            {body ? (
+                <Text color='secondaryText' align='center' style={styles.body}>
+                    {body}
+                </Text>
+            ) : null}
+            {action ? (
+                <View style={styles.action}>
+                    <Button {...action} />
+                </View>
+            ) : null}
+        </ScrollView>
+    );
+}
+
+/** For a screen that is offline and has nothing stored to show. */
+export function OfflineState() {
+    const {translate} = useLocale();
+    return (
+        <EmptyState
+            icon='cloud-off-outline'
+            title={translate('common.offlineTitle')}
+            body={translate('common.offlineBody')}
+        />
+    );
+}
+
+/** For a read that failed. */
+export function ErrorState({error, onRetry}: {error: unknown; onRetry: () => void}) {
+    const {translate, describeError} = useLocale();
+    return (
+        <EmptyState
+            isError
+            icon='alert-circle-outline'
+            title={translate('common.loadFailed')}
+            body={describeError(error)}
+            action={{label: translate('common.retry'), onPress: onRetry}}
+        />
+    );
+}

@@ -1,0 +1,47 @@
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+
+import {getHitSlop, RADII} from '@theme/dimensions';
+import {createStylesHook} from '@theme/theme_context';
+
+import {Icon, type IconName} from './icon';
+import {Text} from './text';
+import {Touchable} from './touchable';
+
+export type NoticeContent = {icon: IconName; message: string; action?: {label: string; onPress: () => void}};
+
+const ACTION_HEIGHT = 20;
+
+const useStyles = createStylesHook(({colors}) => ({
+    notice: {
+        minHeight: 40,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        margin: 8,
+        paddingHorizontal: 14,
+        paddingVertical: 8,
+        borderRadius: RADII.field,
+        backgroundColor: colors.inverseSurface,
+    },
+    message: {flex: 1},
+}));
+
+/** The inverted strip that serves as a banner under a header and as the body of a toast. */
+export function Notice({icon, message, action, style}: NoticeContent & {style?: StyleProp<ViewStyle>}) {
+    const styles = useStyles();
+    return (
+        <View style={[styles.notice, style]}>
+            <Icon name={icon} size={18} color='inverseText' />
+            <Text role='alert' size={14} weight='medium' color='inverseText' style={styles.message}>
+                {message}
+            </Text>
+            {action ? (
+                <Touchable hitSlop={getHitSlop(ACTION_HEIGHT)} onPress={action.onPress}>
+                    <Text size={14} weight='semibold' color='inverseLink'>
+                        {action.label}
+                    </Text>
+                </Touchable>
+            ) : null}
+        </View>
+    );
+}

@@ -1,0 +1,139 @@
+import {
+    BottomSheetBackdrop,
+    BottomSheetModal,
+    BottomSheetScrollView,
+    type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {Keyboard, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useLocale} from '@i18n/locale_context';
+import {GUTTER, MIN_TOUCH_TARGET, RADII} from '@theme/dimensions';
+import {createStylesHook} from '@theme/theme_context';
+import {playLightHaptic} from '@utils/haptics';
+import {useBackKey} from '@utils/use_back_key';
+
+import {BackButton} from './header_bar';
+import {KeyboardInset} from './keyboard/keyboard_inset';
+import {Text} from './text';
+import {IsInsideSheetContext} from './text_input';
+
+type Props = {
+    isOpen: boolean;
+    /** Called when the user dismisses the sheet; not when `isOpen` turns false. */
+    onClose: () => void;
+    title: string;
+    /** Shows a back button, for a second page in the same sheet. Android's back key calls it too. */
+    onBack?: () => void;
+    headerAction?: ReactNode;
+    /** Opens at full height, so that a field near the top stays visible above the keyboard. */
+    hasTextInput?: boolean;
+    /** Rendered in a portal: the account's hooks work there, the screen's navigation hooks do not. */
+    children: ReactNode;
+};
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const TOP_GAP = 24;
+const ANIMATION_CONFIG = {duration: 250};
+
+const useStyles = createStylesHook(({colors}) => ({
+    background: {borderRadius: RADII.sheet, backgroundColor: colors.surface},
+    handle: {paddingTop: 8, paddingBottom: 0},
+    indicator: {width: 40, height: 4, backgroundColor: colors.divider},
+    content: {paddingHorizontal: 4, paddingBottom: 12},
+    header: {
+        minHeight: MIN_TOUCH_TARGET,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        marginVertical: 4,
+        paddingHorizontal: GUTTER,
+    },
+    title: {flex: 1},
+}));
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+    const {translate} = useLocale();
+    const label = translate('common.close');
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            opacity={0.6}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            accessibilityLabel={label}
+            accessibilityHint={label}
+        />
+    );
+}
+
+/** Its content is inset by 4 points, so a child that pads itself by `GUTTER` lines up with the title. */
+export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInput, children}: Props) {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const modalRef = useRef<BottomSheetModal>(null);
+    // The modal cannot be presented again after dismiss() has been called on it while already dismissed.
+    const isPresentedRef = useRef(false);
+
+    useEffect(() => {
+        if (isOpen) {
+            Keyboard.dismiss();
+            playLightHaptic();
+            modalRef.current?.present();
+        } else if (isPresentedRef.current) {
+            modalRef.current?.dismiss();
+        }
+        isPresentedRef.current = isOpen;
+    }, [isOpen]);
+
+    const handleDismiss = () => {
+        if (isPresentedRef.current) {
+            isPresentedRef.current = false;
+            onClose();
+        }
+    };
+
+    useBackKey(isOpen, onBack ?? onClose);
+
+    return (
+        <BottomSheetModal
+            ref={modalRef}
+            accessible={false}
+            animationConfigs={ANIMATION_CONFIG}
+            backdropComponent={SheetBackdrop}
+            backgroundStyle={styles.background}
+            enableDynamicSizing={!hasTextInput}
+            handleIndicatorStyle={styles.indicator}
+            handleStyle={styles.handle}
+            keyboardBehavior='extend'
+            snapPoints={hasTextInput ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            stackBehavior='push'
+            topInset={insets.top + TOP_GAP}
+            onDismiss={handleDismiss}
+        >
+            <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+                <KeyboardInset background='surface'>
+                    <View aria-modal onAccessibilityEscape={onClose} style={styles.content}>
+                        <View style={styles.header}>
+                            {onBack ? <BackButton onPress={onBack} /> : null}
+                            <Text
+                                role='heading'
+                                size={20}
+                                weight='semibold'
+                                color='title'
+                                direction='content'
+                                numberOfLines={2}
+                                style={styles.title}
+                            >
+                                {title}
+                            </Text>
+                            {headerAction}
+                        </View>
+                        <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+                    </View>
+                </KeyboardInset>
+            </BottomSheetScrollView>
+        </BottomSheetModal>
+    );
+}

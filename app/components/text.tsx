@@ -1,0 +1,45 @@
+import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+
+import {getTextDirection, type TextDirection} from '@domain/text_direction';
+import {useLocale} from '@i18n/locale_context';
+import {useTheme} from '@theme/theme_context';
+import type {ColorName} from '@theme/themes';
+import {FONT_FAMILIES, getFontStyle, type FontSize, type FontWeight} from '@theme/typography';
+
+type TextSpanProps = NativeTextProps & {color?: ColorName; weight?: FontWeight};
+
+type TextProps = TextSpanProps & {
+    size?: FontSize;
+    /** Relative to the layout direction. */
+    align?: 'start' | 'center' | 'end';
+    /** The reading direction; the app's by default. `content` takes it from a string child: use it for users' text. */
+    direction?: TextDirection | 'content';
+};
+
+// React Native swaps 'left' and 'right' in a right-to-left layout, and iOS does so only when textAlign is set.
+const TEXT_ALIGNMENTS = {start: 'left', center: 'center', end: 'right'} as const;
+
+export function Text({size = 16, weight, color = 'text', align = 'start', direction, style, ...props}: TextProps) {
+    const {colors} = useTheme();
+    const locale = useLocale();
+    const content = typeof props.children === 'string' ? props.children : '';
+    const writingDirection = direction === 'content' ? (getTextDirection(content) ?? 'ltr') : direction;
+    const textStyle = {
+        ...getFontStyle(size, weight),
+        color: colors[color],
+        textAlign: TEXT_ALIGNMENTS[align],
+        writingDirection: writingDirection ?? locale.direction,
+    };
+    return <NativeText style={[textStyle, style]} {...props} />;
+}
+
+/** A run inside a `Text`. It inherits whatever it does not set. */
+export function TextSpan({color, weight, style, ...props}: TextSpanProps) {
+    const {colors} = useTheme();
+    return (
+        <NativeText
+            style={[color && {color: colors[color]}, weight && {fontFamily: FONT_FAMILIES[weight]}, style]}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,55 @@
+import type {MessageCatalog} from '../message_catalog';
+
+export const common = {
+    back: {en: 'Back', ar: 'رجوع'},
+    cancel: {en: 'Cancel', ar: 'إلغاء'},
+    clear: {en: 'Clear', ar: 'مسح'},
+    close: {en: 'Close', ar: 'إغلاق'},
+    copied: {en: 'Copied', ar: 'تم النسخ'},
+    copy: {en: 'Copy', ar: 'نسخ'},
+    delete: {en: 'Delete', ar: 'حذف'},
+    done: {en: 'Done', ar: 'تم'},
+    loading: {en: 'Loading', ar: 'جارٍ التحميل'},
+    loadFailed: {en: "Couldn't load this", ar: 'تعذّر التحميل'},
+    openSystemSettings: {en: 'Open settings', ar: 'فتح الإعدادات'},
+    retry: {en: 'Retry', ar: 'إعادة المحاولة'},
+    save: {en: 'Save', ar: 'حفظ'},
+    settings: {en: 'Settings', ar: 'الإعدادات'},
+    undo: {en: 'Undo', ar: 'تراجع'},
+    you: {en: 'You', ar: 'أنت'},
+    today: {en: 'Today', ar: 'اليوم'},
+    tomorrow: {en: 'Tomorrow', ar: 'غدًا'},
+    yesterday: {en: 'Yesterday', ar: 'أمس'},
+    extension: {en: 'Ext. %{extension}', ar: 'تحويلة %{extension}'},
+    offline: {en: "You're offline. Showing what was saved.", ar: 'لا يوجد اتصال. نعرض آخر ما حُفظ.'},
+    offlineTitle: {en: "You're offline", ar: 'لا يوجد اتصال'},
+    offlineBody: {en: 'This loads as soon as you reconnect.', ar: 'سيُحمَّل المحتوى فور عودة الاتصال.'},
+    noCustomerAccess: {en: 'Your role has no access to customers', ar: 'دورك لا يتيح الوصول إلى العملاء'},
+    noCustomerAccessBody: {
+        en: 'You can chat with your team and place calls. Ask your workspace admin if you need more.',
+        ar: 'يمكنك مراسلة فريقك وإجراء المكالمات. تواصل مع مسؤول مساحة العمل إن احتجت إلى صلاحيات أخرى.',
+    },
+    goToTeam: {en: 'Go to Team', ar: 'الانتقال إلى الفريق'},
+    crashTitle: {en: 'This screen ran into a problem', ar: 'حدثت مشكلة في هذه الشاشة'},
+    crashBody: {en: 'Your drafts and unsent messages are safe.', ar: 'مسوداتك ورسائلك غير المرسلة محفوظة.'},
+    unreadCount: {
+        en: {one: '1 unread', other: '%{count} unread'},
+        ar: {
+            zero: 'لا رسائل غير مقروءة',
+            one: 'رسالة غير مقروءة',
+            two: 'رسالتان غير مقروءتين',
+            few: '%{count} رسائل غير مقروءة',
+            many: '%{count} رسالة غير مقروءة',
+            other: '%{count} رسالة غير مقروءة',
+        },
+    },
+} satisfies MessageCatalog;
+
+export const tabs = {
+    inbox: {en: 'Inbox', ar: 'الوارد'},
+    customers: {en: 'Customers', ar: 'العملاء'},
+    team: {en: 'Team', ar: 'الفريق'},
+    calls: {en: 'Calls', ar: 'المكالمات'},
+    keypad: {en: 'Keypad', ar: 'لوحة الأرقام'},
+    unavailable: {en: 'unavailable', ar: 'غير متاح'},
+} satisfies MessageCatalog;

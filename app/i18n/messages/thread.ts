@@ -1,0 +1,3 @@
+import type {MessageCatalog} from '../message_catalog';
+
+export const thread = {} satisfies MessageCatalog;

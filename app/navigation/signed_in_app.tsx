@@ -1,0 +1,29 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+
+import {useLocale} from '@i18n/locale_context';
+import {QueryProvider} from '@queries/query_provider';
+import {useCurrentAgent} from '@session/session_context';
+import {useTheme} from '@theme/theme_context';
+
+import {AccountTasks} from './account_tasks';
+import {MainTabs} from './main_tabs';
+
+const NAVIGATION_THEMES = {light: DefaultTheme, dark: DarkTheme};
+
+export function SignedInApp() {
+    const {scheme} = useTheme();
+    const {direction} = useLocale();
+    // A change of role remounts everything, which drops the screens and the data of the earlier role.
+    const {role} = useCurrentAgent();
+    return (
+        <QueryProvider key={role}>
+            <NavigationContainer theme={NAVIGATION_THEMES[scheme]} direction={direction}>
+                <BottomSheetModalProvider>
+                    <AccountTasks />
+                    <MainTabs />
+                </BottomSheetModalProvider>
+            </NavigationContainer>
+        </QueryProvider>
+    );
+}

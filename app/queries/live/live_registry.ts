@@ -1,0 +1,43 @@
+import type {QueryClient} from '@tanstack/react-query';
+
+import {createRequiredContext} from '@utils/required_context';
+
+import {startLiveSubscription, type LiveSource, type LiveSubscription} from './live_subscription';
+import type {StoredCache} from './stored_cache';
+
+export function getSourceId({key, limit}: Pick<LiveSource<unknown>, 'key' | 'limit'>): string {
+    return JSON.stringify([key, limit]);
+}
+
+/** Runs one listener for each source, however many components read it. */
+export function createLiveRegistry(queryClient: QueryClient, storedCache: StoredCache) {
+    const entriesBySourceId = new Map<string, {subscription: LiveSubscription; readerCount: number}>();
+
+    return {
+        /** Returns the function that releases the source. */
+        retainSource<Data>(source: LiveSource<Data>): () => void {
+            const sourceId = getSourceId(source);
+            const entry = entriesBySourceId.get(sourceId) ?? {
+                subscription: startLiveSubscription(source, queryClient, storedCache),
+                readerCount: 0,
+            };
+            entriesBySourceId.set(sourceId, entry);
+            entry.readerCount += 1;
+            return () => {
+                entry.readerCount -= 1;
+                if (entry.readerCount === 0) {
+                    entry.subscription.stop();
+                    entriesBySourceId.delete(sourceId);
+                }
+            };
+        },
+
+        /** Resubscribes every listener at once, including those that are waiting out a back-off. */
+        restartListeners(): void {
+            entriesBySourceId.forEach(({subscription}) => subscription.restart());
+        },
+    };
+}
+
+export const [LiveRegistryContext, useLiveRegistry] =
+    createRequiredContext<ReturnType<typeof createLiveRegistry>>('LiveRegistryContext');

@@ -1,0 +1,65 @@
+import {array, string} from 'yup';
+
+import type {Role} from '@domain/agent';
+import {defineFormat, type DeviceStorage, type StorageFormat} from '@storage/device_storage';
+
+/** The first element names the kind of data, such as `inbox` or `thread`. */
+export type CacheKey = readonly [string, ...(string | number)[]];
+
+const CACHE_PREFIX = 'cache/';
+const MAX_ENTRIES_PER_KIND = 30;
+const RECENT_NAMES_FORMAT = defineFormat(array(string().required()).required());
+
+export type StoredCache = ReturnType<typeof createStoredCache>;
+
+/**
+ * The device's copy of server data. It is kept by role, so that a new role never reads what an earlier one stored.
+ * The copy is expendable: when a read or a write fails, the listener supplies the data anyway.
+ */
+export function createStoredCache(storage: DeviceStorage, role: Role) {
+    const rolePrefix = `${CACHE_PREFIX}${role}/`;
+    const getName = (key: CacheKey) => rolePrefix + key.join('/');
+    // Not validated again: the server wrote it, and a schema would delay the first rows.
+    const getFormat = <Data>(): StorageFormat<Data> => ({version: 1, parse: (data) => data as Data});
+    const ignoreFailure = () => undefined;
+
+    // Writes run one after another, because each one rewrites the list of recent names.
+    let lastWrite: Promise<void> = Promise.resolve();
+    function scheduleWrite(write: () => Promise<void>): void {
+        lastWrite = lastWrite.then(write).catch(ignoreFailure);
+    }
+
+    async function evictLeastRecent(key: CacheKey): Promise<void> {
+        const listName = `${rolePrefix}recent/${key[0]}`;
+        const name = getName(key);
+        const previousNames = (await storage.readValue(listName, RECENT_NAMES_FORMAT)) ?? [];
+        if (previousNames[0] !== name) {
+            const names = [name, ...previousNames.filter((previousName) => previousName !== name)];
+            await storage.removeValues(names.slice(MAX_ENTRIES_PER_KIND));
+            await storage.writeValue(listName, RECENT_NAMES_FORMAT, names.slice(0, MAX_ENTRIES_PER_KIND));
+        }
+    }
+
+    scheduleWrite(async () => {
+        const names = await storage.listNames(CACHE_PREFIX);
+        await storage.removeValues(names.filter((name) => !name.startsWith(rolePrefix)));
+    });
+
+    return {
+        async readData<Data>(key: CacheKey): Promise<Data | undefined> {
+            return (await storage.readValue(getName(key), getFormat<Data>()).catch(ignoreFailure)) ?? undefined;
+        },
+
+        /** Null or undefined removes the entry. */
+        writeData<Data>(key: CacheKey, data: Data): void {
+            scheduleWrite(async () => {
+                if (data === null || data === undefined) {
+                    await storage.removeValues([getName(key)]);
+                } else {
+                    await evictLeastRecent(key);
+                    await storage.writeValue(getName(key), getFormat<Data>(), data);
+                }
+            });
+        },
+    };
+}

@@ -1,0 +1,12 @@
+import type {ScreenProps} from '@app/routes';
+import {Screen} from '@components/screen';
+import {ListSkeleton} from '@components/skeleton';
+import {TabHeader} from '@screens/shared/tab_header';
+
+export function AccountsScreen({route}: ScreenProps<'Accounts'>) {
+    return (
+        <Screen header={<TabHeader title={route.name} />}>
+            <ListSkeleton />
+        </Screen>
+    );
+}

@@ -1,0 +1,129 @@
+import {signOut} from 'firebase/auth';
+import {createStore} from 'zustand';
+
+import {DomainError, getErrorCode, type ErrorCode} from '@domain/errors';
+import type {AppServices, FirebaseConnection} from '@services/app_services';
+import {createDeviceStorage, type DeviceStorage} from '@storage/device_storage';
+
+import {openAccountSession, type AccountSession} from './account_session';
+import {assertOnline, authenticate, verifySavedSession, type Credentials} from './authentication';
+import {SAVED_ACCOUNTS_FORMAT, type SavedAccount, type SavedAccounts} from './saved_accounts';
+
+/** `session` is null on Sign-in. There, an `active_account_id` names the account whose session has expired. */
+type SessionState = SavedAccounts & {session: AccountSession | null};
+
+export type SessionManager = Awaited<ReturnType<typeof loadSessionManager>>;
+
+const STORAGE_NAME = 'accounts';
+const REJECTED_SESSION_CODES: ErrorCode[] = ['session_expired', 'account_disabled', 'permission_denied'];
+
+/** Restores the active account from the device without waiting for the network. */
+export async function loadSessionManager(
+    services: AppServices,
+    storage: DeviceStorage,
+    onError: (error: unknown) => void,
+) {
+    const saved = await storage.readValue(STORAGE_NAME, SAVED_ACCOUNTS_FORMAT).catch(onError);
+    const store = createStore<SessionState>(() => ({accounts: [], active_account_id: null, ...saved, session: null}));
+    const connectionsByAppName = new Map<string, FirebaseConnection>();
+
+    function findAccount(accountId: string | null): SavedAccount | undefined {
+        return store.getState().accounts.find((account) => account.id === accountId);
+    }
+
+    function getConnection({app_name: appName, config}: SavedAccount): FirebaseConnection {
+        const connection = connectionsByAppName.get(appName) ?? services.connectFirebase(appName, config);
+        connectionsByAppName.set(appName, connection);
+        return connection;
+    }
+
+    function updateState(changes: Partial<SessionState>): Promise<void> {
+        store.setState(changes);
+        const {session, ...savedAccounts} = store.getState();
+        return storage.writeValue(STORAGE_NAME, SAVED_ACCOUNTS_FORMAT, savedAccounts).catch(onError);
+    }
+
+    function getAccountsWith(account: SavedAccount): SavedAccount[] {
+        const {accounts} = store.getState();
+        return findAccount(account.id)
+            ? accounts.map((savedAccount) => (savedAccount.id === account.id ? account : savedAccount))
+            : [...accounts, account];
+    }
+
+    function activateAccount(account: SavedAccount): Promise<void> {
+        const session = openAccountSession(services, getConnection(account), account, onError);
+        return updateState({accounts: getAccountsWith(account), active_account_id: account.id, session});
+    }
+
+    async function signIn(credentials: Credentials): Promise<void> {
+        const {account, connection} = await authenticate(services, credentials);
+        const replacedAccount = findAccount(account.id);
+        connectionsByAppName.set(account.app_name, connection);
+        await activateAccount(account);
+        if (replacedAccount) {
+            await signOut(getConnection(replacedAccount).auth);
+        }
+    }
+
+    /** Keeps the account's drafts and queued messages. Does nothing if the account has signed in again since. */
+    async function expireAccount({id, app_name: appName}: SavedAccount): Promise<void> {
+        const account = findAccount(id);
+        if (account?.app_name !== appName || account.is_expired) {
+            return;
+        }
+        const {session} = store.getState();
+        await updateState({
+            accounts: getAccountsWith({...account, is_expired: true}),
+            session: session?.accountId === id ? null : session,
+        });
+        await signOut(getConnection(account).auth);
+    }
+
+    /** Verifies the saved session first. If that fails it rejects, and the active account stays as it was. */
+    async function switchAccount(accountId: string): Promise<void> {
+        const account = findAccount(accountId);
+        if (!account) {
+            throw new DomainError('session_expired', `accountId (${accountId}) is not saved on this device`);
+        }
+        assertOnline(services);
+        try {
+            await activateAccount({...account, ...(await verifySavedSession(getConnection(account), account))});
+        } catch (error) {
+            if (REJECTED_SESSION_CODES.includes(getErrorCode(error))) {
+                await expireAccount(account);
+            }
+            throw error;
+        }
+    }
+
+    /** Deletes the account's token and everything that it stored on the device. */
+    async function removeAccount(account: SavedAccount): Promise<void> {
+        const {accounts, active_account_id: activeAccountId, session} = store.getState();
+        const isActive = activeAccountId === account.id;
+        await updateState({
+            accounts: accounts.filter(({id}) => id !== account.id),
+            ...(isActive && {active_account_id: null, session: null}),
+        });
+        const accountStorage =
+            isActive && session ? session.storage : createDeviceStorage(services.keyValueStore, account.id);
+        await Promise.all([
+            signOut(getConnection(account).auth),
+            accountStorage.destroy(),
+            services.media.queuedFiles.deleteAccountFiles(account.id),
+        ]);
+    }
+
+    async function updateAccount(accountId: string, documents: Partial<Pick<SavedAccount, 'agent' | 'workspace'>>) {
+        const account = findAccount(accountId);
+        if (account) {
+            await updateState({accounts: getAccountsWith({...account, ...documents})});
+        }
+    }
+
+    const activeAccount = findAccount(store.getState().active_account_id);
+    if (activeAccount && !activeAccount.is_expired) {
+        store.setState({session: openAccountSession(services, getConnection(activeAccount), activeAccount, onError)});
+    }
+
+    return {store, signIn, switchAccount, expireAccount, removeAccount, updateAccount};
+}

@@ -1,0 +1,74 @@
+import {render, screen} from '@testing-library/react-native';
+import {deleteApp, getApps} from 'firebase/app';
+import {setLogLevel} from 'firebase/firestore';
+
+import {securePersistence} from '@adapters/secure_persistence';
+import {App} from '@app/app';
+import {createEmulatorServices} from '@dev/app/emulator_services';
+import {createFakeKeyboard} from '@dev/app/fake_keyboard';
+import {createFakePhoneLine} from '@dev/app/fake_phone_line';
+import {createFakeMediaServices} from '@dev/app/media/fake_media_services';
+
+import {createFakeNetwork} from '../factories/fake_network';
+import {createMemoryKeyValueStore} from '../factories/memory_key_value_store';
+import {startEmulatorProxy} from './emulator_proxy';
+
+// Firestore logs every dropped connection, and these tests drop them on purpose.
+setLogLevel('silent');
+
+const openDevices = [];
+
+afterEach(async () => {
+    for (const device of openDevices.splice(0)) {
+        await device.killApp();
+        device.proxy.stopProxy();
+    }
+});
+
+/** A phone with a fresh install: the whole app on the real Firebase SDK, with stand-ins for the hardware. */
+export async function createDevice(serviceOverrides = {}) {
+    const proxy = await startEmulatorProxy();
+    const keyboard = createFakeKeyboard();
+    const phoneLine = createFakePhoneLine({isAutomatic: false});
+    const services = {
+        ...createEmulatorServices(securePersistence, proxy.ports),
+        keyValueStore: createMemoryKeyValueStore(),
+        network: createFakeNetwork(),
+        KeyboardProvider: keyboard.KeyboardProvider,
+        media: createFakeMediaServices(),
+        loadPhoneLine: phoneLine.loadPhoneLine,
+        ...serviceOverrides,
+    };
+    let renderedApp = null;
+
+    const device = {
+        services,
+        keyboard,
+        phoneLine,
+        proxy,
+
+        launchApp() {
+            renderedApp = render(<App services={services} />);
+        },
+
+        /** Keeps only what is stored on the device. */
+        async killApp() {
+            await renderedApp?.unmountAsync();
+            renderedApp = null;
+            await Promise.all(getApps().map(deleteApp));
+        },
+
+        async restartApp() {
+            await device.killApp();
+            device.launchApp();
+            await screen.findByTestId('app.root');
+        },
+
+        setAirplaneMode(isEnabled) {
+            proxy.setMode(isEnabled ? 'cut' : 'open');
+            services.network.setOnline(!isEnabled);
+        },
+    };
+    openDevices.push(device);
+    return device;
+}

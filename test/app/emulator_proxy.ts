@@ -1,0 +1,46 @@
+import {once} from 'node:events';
+import {connect, createServer} from 'node:net';
+
+import {LOOPBACK_HOST, PORTS} from '@dev/addresses';
+
+/** Forwards one device's traffic to the emulators. `cut` refuses every connection; `stalled` never answers. */
+export async function startEmulatorProxy() {
+    const sockets = new Set();
+    let mode = 'open';
+
+    function trackSocket(socket) {
+        sockets.add(socket);
+        return socket.on('close', () => sockets.delete(socket)).on('error', () => socket.destroy());
+    }
+
+    function forwardSocket(socket, targetPort) {
+        trackSocket(socket);
+        if (mode === 'cut') {
+            socket.destroy();
+        } else if (mode === 'open') {
+            const target = trackSocket(connect(targetPort, LOOPBACK_HOST));
+            socket.pipe(target).pipe(socket);
+        }
+    }
+
+    function setMode(newMode) {
+        mode = newMode;
+        sockets.forEach((socket) => socket.destroy());
+    }
+
+    const servers = [];
+    const ports = {};
+    for (const name of ['auth', 'firestore', 'functions']) {
+        const server = createServer((socket) => forwardSocket(socket, PORTS[name])).listen(0, LOOPBACK_HOST);
+        await once(server, 'listening');
+        servers.push(server);
+        ports[name] = server.address().port;
+    }
+
+    function stopProxy() {
+        setMode('cut');
+        servers.forEach((server) => server.close());
+    }
+
+    return {ports, setMode, stopProxy};
+}

@@ -1,0 +1,48 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+
+import {PORTS, PREVIEW_URL} from '@dev/addresses';
+import {ROOT_DIRECTORY} from '@dev/backend/paths';
+import {isBackendRunning, startBackend} from '@dev/backend/start_backend';
+
+import {waitUntil} from './wait_until';
+
+const EXPO_START_TIMEOUT_MS = 120_000;
+
+async function isPreviewRunning() {
+    const [result] = await Promise.allSettled([fetch(`${PREVIEW_URL}/status`)]);
+    return result.status === 'fulfilled';
+}
+
+async function startPreview() {
+    const args = [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', '--localhost', '--port', PORTS.expo];
+    const env = {...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
+    const child = spawn(process.execPath, args, {cwd: ROOT_DIRECTORY, env, stdio: 'ignore'});
+    const exit = once(child, 'exit');
+    async function stopPreview() {
+        child.kill('SIGINT');
+        await exit;
+    }
+    try {
+        await waitUntil(() => fetch(`${PREVIEW_URL}/status`), EXPO_START_TIMEOUT_MS);
+    } catch (error) {
+        await stopPreview();
+        throw error;
+    }
+    return stopPreview;
+}
+
+/** Runs `task` with the servers of `npm run dev` if they are up, and otherwise starts and stops its own. */
+export async function runWithServers({hasPreview}, signal, task) {
+    const stopBackend = (await isBackendRunning()) ? null : await startBackend(signal);
+    try {
+        const stopPreview = hasPreview && !(await isPreviewRunning()) ? await startPreview() : null;
+        try {
+            return await task();
+        } finally {
+            await stopPreview?.();
+        }
+    } finally {
+        await stopBackend?.();
+    }
+}
