@@ -124,3 +124,15 @@ export function buildInboundMessage(overrides = {}) {
         ...overrides,
     };
 }
+
+export function buildOutgoingContent(overrides = {}) {
+    return {
+        kind: 'reply',
+        body: 'A new one ships today.',
+        attachment: null,
+        quote: null,
+        mentioned_agent_ids: [],
+        template: null,
+        ...overrides,
+    };
+}
