@@ -3,6 +3,7 @@ import {parseArgs} from 'node:util';
 
 import {PORTS, PREVIEW_URL, STAND_IN_URL} from './addresses';
 import {EMULATOR_LOG_PATH} from './backend/emulators';
+import {EXPO_CLI_PATH, EXPO_ENVIRONMENT, EXPO_START_ARGUMENTS} from './backend/expo';
 import {ROOT_DIRECTORY} from './backend/paths';
 import {assertPortsFree} from './backend/prerequisites';
 import {runCommand, runNodeScript} from './backend/run_command';
@@ -11,8 +12,6 @@ import {revokeEachSession, runMinuteSchedule} from './backend/timers';
 import {SEED_PASSWORD, type SeedLogins} from './seed/logins';
 import {seedWorkspaces} from './seed/seed_workspaces';
 
-const EXPO_ARGUMENTS = [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', '--port', String(PORTS.expo)];
-const EXPO_ENVIRONMENT = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
 const COLUMN_WIDTH = 24;
 
 function formatRow(...cells: string[]): string {
@@ -46,7 +45,7 @@ runCommand(async (signal) => {
         printSummary(logins, hasExpo);
         const timers = Promise.all([runMinuteSchedule(signal), revokeEachSession(logins.revoked.email, signal)]);
         if (hasExpo) {
-            return await runNodeScript(EXPO_ARGUMENTS, signal, EXPO_ENVIRONMENT);
+            return await runNodeScript([EXPO_CLI_PATH, ...EXPO_START_ARGUMENTS], signal, EXPO_ENVIRONMENT);
         }
         await timers;
         return 0;

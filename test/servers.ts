@@ -1,7 +1,8 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 
-import {PORTS, PREVIEW_URL} from '@dev/addresses';
+import {PREVIEW_URL} from '@dev/addresses';
+import {EXPO_CLI_PATH, EXPO_ENVIRONMENT, EXPO_START_ARGUMENTS} from '@dev/backend/expo';
 import {ROOT_DIRECTORY} from '@dev/backend/paths';
 import {isBackendRunning, startBackend} from '@dev/backend/start_backend';
 
@@ -15,8 +16,9 @@ async function isPreviewRunning() {
 }
 
 async function startPreview() {
-    const args = [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', '--localhost', '--port', PORTS.expo];
-    const env = {...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
+    // Headless mode stops Expo from downloading the debugger.
+    const env = {...process.env, ...EXPO_ENVIRONMENT, CI: '1', EXPO_UNSTABLE_HEADLESS: '1'};
+    const args = [EXPO_CLI_PATH, ...EXPO_START_ARGUMENTS];
     const child = spawn(process.execPath, args, {cwd: ROOT_DIRECTORY, env, stdio: 'ignore'});
     const exit = once(child, 'exit');
     async function stopPreview() {
