@@ -2,10 +2,12 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {Keyboard, StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
+import {useIsLineConnected} from '@actions/phone/phone_store';
 import type {TabName} from '@app/routes';
 import {getBottomBarHeight} from '@components/keyboard/bottom_bar_geometry';
 import {useKeyboardHeight} from '@components/keyboard/keyboard_height';
 import {hasCustomerAccess} from '@domain/permissions';
+import {useTeamUnreadCount} from '@queries/member_chats';
 import {useCurrentAgent} from '@session/session_context';
 import {createStylesHook} from '@theme/theme_context';
 
@@ -26,8 +28,8 @@ export function BottomBar({state, navigation}: BottomTabBarProps) {
     const keyboardHeight = useKeyboardHeight();
     const heightStyle = useAnimatedStyle(() => ({height: getBottomBarHeight(keyboardHeight.get())}));
 
-    const isLineConnected = false;
-    const teamUnreadCount = 0;
+    const isLineConnected = useIsLineConnected();
+    const teamUnreadCount = useTeamUnreadCount();
     const greyedTabs: Partial<Record<TabName, boolean>> = {
         CustomersTab: !hasCustomerAccess(useCurrentAgent()),
         CallsTab: !isLineConnected,
