@@ -21,6 +21,7 @@ const PREVIEW_CSS = `
     #root {flex: none; width: 100%; max-width: ${MAX_SIZE.width}px; max-height: ${MAX_SIZE.height}px; overflow: clip}
     * {scrollbar-width: none}
     input:focus, textarea:focus {outline: none}
+    textarea {field-sizing: content}
     #phone[dir=rtl] [style*='text-align: left']:not(input, textarea) {text-align: right !important}
     #phone[dir=rtl] [style*='text-align: right']:not(input, textarea) {text-align: left !important}
 `;

@@ -1,0 +1,77 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {Button} from '@components/button';
+import {ComposerNotice} from '@components/composer/composer_notice';
+import {Text} from '@components/text';
+import type {Conversation} from '@domain/conversation';
+import {useLocale} from '@i18n/locale_context';
+import type {OutgoingContent} from '@outbox/outbox_message';
+import {useOutbox} from '@outbox/use_outbox';
+import {EMPTY_REPLY} from '@screens/shared/composer/draft_messages';
+import {TemplateSheet} from '@screens/shared/templates/template_sheet';
+import {RADII} from '@theme/dimensions';
+import {createStylesHook} from '@theme/theme_context';
+
+type Props = {conversation: Conversation; draftText: string; onWriteNote: () => void};
+
+const useStyles = createStylesHook(({colors}) => ({
+    draft: {paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADII.field, backgroundColor: colors.fill},
+}));
+
+/** Replaces the input while the channel accepts no free text. */
+export function ClosedReplyWindow({conversation, draftText, onWriteNote}: Props) {
+    const styles = useStyles();
+    const {translate} = useLocale();
+    const outbox = useOutbox();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const {mutate: enqueueTemplate, isPending} = useMutation({
+        mutationFn: (content: OutgoingContent) =>
+            outbox.enqueueMessages({type: 'conversation', id: conversation.id}, [content]),
+        onSuccess: () => setIsSheetOpen(false),
+    });
+
+    const hasTemplates = conversation.channel === 'whatsapp';
+    const message = hasTemplates
+        ? translate('composer.windowClosedWithTemplates')
+        : translate('composer.windowClosedWithoutTemplates', {channel: translate(`channel.${conversation.channel}`)});
+    return (
+        <ComposerNotice icon='timer-sand-complete' message={message}>
+            {draftText.trim() === '' ? null : (
+                <View style={styles.draft}>
+                    <Text size={12} weight='medium' color='secondaryText'>
+                        {translate('composer.draftKept')}
+                    </Text>
+                    <Text selectable size={14} direction='content' numberOfLines={2}>
+                        {draftText}
+                    </Text>
+                </View>
+            )}
+            {hasTemplates ? (
+                <>
+                    <Button
+                        icon='text-box-outline'
+                        label={translate('composer.chooseTemplate')}
+                        onPress={() => setIsSheetOpen(true)}
+                    />
+                    <TemplateSheet
+                        isOpen={isSheetOpen}
+                        contactName={conversation.contact_name}
+                        channelId={conversation.channel_id}
+                        isSending={isPending}
+                        onClose={() => setIsSheetOpen(false)}
+                        onSend={(template, body) => enqueueTemplate({...EMPTY_REPLY, template, body})}
+                    />
+                </>
+            ) : (
+                <Button
+                    variant='secondary'
+                    icon='lock-outline'
+                    label={translate('composer.writeNote')}
+                    onPress={onWriteNote}
+                />
+            )}
+        </ComposerNotice>
+    );
+}

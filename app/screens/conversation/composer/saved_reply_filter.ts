@@ -1,0 +1,24 @@
+import Fuse from 'fuse.js';
+
+import {normalizeSearchText} from '@domain/search_terms';
+import type {SavedReply} from '@domain/workspace';
+
+/** Fuse would read other characters as operators. No shortcode has any. */
+const SHORTCODE_PATTERN = /^[\p{L}\p{N}_-]+$/u;
+
+/** Returns a function that lists, in shortcode order, the saved replies whose shortcode begins with a query. */
+export function createSavedReplyFilter(savedReplies: SavedReply[]): (query: string) => SavedReply[] {
+    const sortedReplies = [...savedReplies].sort((first, second) => first.shortcode.localeCompare(second.shortcode));
+    const fuse = new Fuse(sortedReplies, {
+        keys: [{name: 'shortcode', getFn: ({shortcode}) => normalizeSearchText(shortcode)}],
+        shouldSort: false,
+        useExtendedSearch: true,
+    });
+    return (query) => {
+        const prefix = normalizeSearchText(query);
+        if (prefix === '') {
+            return sortedReplies;
+        }
+        return SHORTCODE_PATTERN.test(prefix) ? fuse.search(`^${prefix}`).map(({item}) => item) : [];
+    };
+}
