@@ -27,8 +27,13 @@ export function useOutboxMessages({type, id}: ThreadReference): OutboxMessage[] 
     );
 }
 
+/** Undefined unless the message is being sent, so a failed or waiting one shows no progress. */
 export function useUploadProgress(clientId: string): number | undefined {
-    return useStore(useOutbox().store, ({uploadProgress}) => uploadProgress[clientId]);
+    return useStore(useOutbox().store, ({messages, uploadProgress}) =>
+        messages.some((message) => message.client_id === clientId && message.state === 'sending')
+            ? (uploadProgress[clientId] ?? 0)
+            : undefined,
+    );
 }
 
 export function useUnsentMessageCount(): number {
