@@ -36,6 +36,7 @@ export const ERROR_CODES = [
     'attachment_too_large',
     'attachment_type_refused',
     'attachment_missing',
+    'too_many_attachments',
     'voice_note_too_long',
     'upload_failed',
     // Channel refusals

@@ -2,7 +2,7 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_ATTACHMENT_BYTES = 25 * BYTES_PER_MEGABYTE;
 export const MAX_VOICE_NOTE_SECONDS = 5 * 60;
-export const MAX_FILES_PER_PICK = 10;
+export const MAX_ATTACHMENTS_PER_DRAFT = 10;
 export const DOWNLOAD_URL_LIFETIME_SECONDS = 15 * 60;
 
 /** Applies to notes, member messages and website chat. The other channels have lower limits. */

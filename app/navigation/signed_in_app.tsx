@@ -1,8 +1,10 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 
+import {ScreenOverlayHost} from '@components/media/screen_overlay';
 import {useLocale} from '@i18n/locale_context';
 import {QueryProvider} from '@queries/query_provider';
+import {CallBarHost, CallScreenHost} from '@screens/call/call_hosts';
 import {useCurrentAgent} from '@session/session_context';
 import {useTheme} from '@theme/theme_context';
 
@@ -19,10 +21,15 @@ export function SignedInApp() {
     return (
         <QueryProvider key={role}>
             <NavigationContainer theme={NAVIGATION_THEMES[scheme]} direction={direction}>
-                <BottomSheetModalProvider>
-                    <AccountTasks />
-                    <MainTabs />
-                </BottomSheetModalProvider>
+                <CallScreenHost>
+                    <BottomSheetModalProvider>
+                        <AccountTasks />
+                        <CallBarHost>
+                            <MainTabs />
+                        </CallBarHost>
+                        <ScreenOverlayHost />
+                    </BottomSheetModalProvider>
+                </CallScreenHost>
             </NavigationContainer>
         </QueryProvider>
     );

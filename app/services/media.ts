@@ -80,6 +80,8 @@ export type MediaServices = {
     VideoPlayer: ComponentType<VideoPlayerProps>;
     /** Resolves to the URI of a still image. `videoUri` may be local or remote. */
     createVideoThumbnail: (videoUri: string) => Promise<string>;
+    /** Resolves to the URI of a picture that was shown with this `cacheKey`, or null when it is not on the device. */
+    getCachedImageUri: (cacheKey: string) => Promise<string | null>;
     /** Offers the file to other apps, downloading it first when `uri` is remote. */
     shareFile: (attachment: AttachmentMetadata, uri: string) => Promise<void>;
 };

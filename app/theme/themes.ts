@@ -16,6 +16,8 @@ const SHARED_COLORS = {
     scrim: '#000000',
     /** Recording overlay, viewer and call screen, which are dark in both schemes. */
     overlay: '#1f2228f2',
+    /** Behind an `onPrimary` mark that lies on a picture. */
+    pictureScrim: '#000000a6',
     overlayFill: '#ffffff29',
     overlaySecondaryText: '#c9cbd1',
     shadow: '#00000029',

@@ -1,3 +1,4 @@
+import {Image} from 'expo-image';
 import {getThumbnailAsync} from 'expo-video-thumbnails';
 
 import type {MediaServices} from '@services/media';
@@ -11,6 +12,11 @@ import {shareFile} from './share_file';
 import {VideoPlayer} from './video_player';
 import {voiceRecorder} from './voice_recorder';
 
+async function getCachedImageUri(cacheKey: string): Promise<string | null> {
+    const path = await Image.getCachePathAsync(cacheKey);
+    return path && `file://${path}`;
+}
+
 export const mediaServices: MediaServices = {
     createMediaStore: (account) => createPresignedMediaStore(account, putFile),
     queuedFiles,
@@ -19,5 +25,6 @@ export const mediaServices: MediaServices = {
     createAudioPlayer,
     VideoPlayer,
     createVideoThumbnail: async (videoUri) => (await getThumbnailAsync(videoUri, {quality: 0.7})).uri,
+    getCachedImageUri,
     shareFile,
 };

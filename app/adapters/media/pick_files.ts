@@ -2,7 +2,7 @@ import {getDocumentAsync} from 'expo-document-picker';
 import {launchCamera, launchImageLibrary, type ImagePickerResponse} from 'react-native-image-picker';
 import {permissions} from 'react-native-webrtc';
 
-import {MAX_FILES_PER_PICK} from '@domain/limits';
+import {MAX_ATTACHMENTS_PER_DRAFT} from '@domain/limits';
 import type {LocalFile, PickResult, PickSource} from '@services/media';
 
 import {prepareFile, type PickedAsset} from './prepare_file';
@@ -23,7 +23,9 @@ async function launchPicker(source: PickSource): Promise<PickedAsset[]> {
             return getPickedAssets(response).map((asset) => ({...asset, name: undefined}));
         }
         case 'library':
-            return getPickedAssets(await launchImageLibrary({mediaType: 'mixed', selectionLimit: MAX_FILES_PER_PICK}));
+            return getPickedAssets(
+                await launchImageLibrary({mediaType: 'mixed', selectionLimit: MAX_ATTACHMENTS_PER_DRAFT}),
+            );
         case 'documents': {
             const {assets} = await getDocumentAsync({multiple: true, copyToCacheDirectory: true});
             return (assets ?? []).map(({uri, name, mimeType}) => ({uri, name, mime: mimeType}));

@@ -76,6 +76,10 @@ export const errors = {
         ar: 'هذه القناة لا تقبل هذا النوع من الملفات',
     },
     attachment_missing: {en: 'The file is missing. Attach it again.', ar: 'الملف غير موجود. أرفقه من جديد.'},
+    too_many_attachments: {
+        en: 'Attach up to %{limit} files at a time',
+        ar: 'يمكن إرفاق %{limit} ملفات كحد أقصى في المرة',
+    },
     voice_note_too_long: {en: 'A voice note can be up to 5 minutes', ar: 'أقصى مدة للرسالة الصوتية 5 دقائق'},
     upload_failed: {en: 'Upload failed', ar: 'تعذّر رفع الملف'},
     channel_unauthorized: {

@@ -1,3 +1,41 @@
 import type {MessageCatalog} from '../message_catalog';
 
-export const media = {} satisfies MessageCatalog;
+export const media = {
+    attach: {en: 'Attach', ar: 'إرفاق'},
+    camera_photo: {en: 'Camera', ar: 'الكاميرا'},
+    camera_video: {en: 'Video', ar: 'فيديو'},
+    library: {en: 'Library', ar: 'المعرض'},
+    documents: {en: 'Files', ar: 'الملفات'},
+    preparing: {en: 'Preparing files', ar: 'جارٍ تجهيز الملفات'},
+    remove: {en: 'Remove %{name}', ar: 'إزالة %{name}'},
+    notAttached: {en: 'Not attached', ar: 'لم يتم الإرفاق'},
+    kilobytes: {en: '%{size} KB', ar: '%{size} ك.ب'},
+    megabytes: {en: '%{size} MB', ar: '%{size} م.ب'},
+    uploading: {en: 'Uploading %{percent}%', ar: 'جارٍ الرفع %{percent}%'},
+    receiving: {en: 'Receiving…', ar: 'جارٍ الاستلام…'},
+    unavailable: {en: "Couldn't be received", ar: 'تعذّر الاستلام'},
+    loadFailed: {en: "Couldn't load. Tap to retry.", ar: 'تعذّر التحميل. اضغط لإعادة المحاولة.'},
+    share: {en: 'Share', ar: 'مشاركة'},
+    play: {en: 'Play voice note', ar: 'تشغيل الرسالة الصوتية'},
+    pause: {en: 'Pause voice note', ar: 'إيقاف الرسالة الصوتية مؤقتًا'},
+    position: {en: 'Playback position', ar: 'موضع التشغيل'},
+    speed: {en: 'Playback speed %{speed}', ar: 'سرعة التشغيل %{speed}'},
+    record: {en: 'Record a voice note', ar: 'تسجيل رسالة صوتية'},
+    holdToRecord: {en: 'Hold the button to record', ar: 'اضغط مطولًا على الزر للتسجيل'},
+    recordHandsFree: {en: 'Record hands-free', ar: 'تسجيل دون ضغط'},
+    releaseToSend: {en: 'Release to send · Slide up to cancel', ar: 'أفلت للإرسال · اسحب لأعلى للإلغاء'},
+    releaseToCancel: {en: 'Release to cancel', ar: 'أفلت للإلغاء'},
+    recordingFull: {en: 'Time limit reached', ar: 'بلغت الحد الأقصى للمدة'},
+    sendRecording: {en: 'Send voice note', ar: 'إرسال الرسالة الصوتية'},
+    discardRecording: {en: 'Discard voice note', ar: 'حذف الرسالة الصوتية'},
+    cameraDeniedTitle: {en: 'Allow camera access', ar: 'اسمح بالوصول إلى الكاميرا'},
+    cameraDeniedBody: {
+        en: "Jawab needs the camera to take photos and videos. Turn it on in your phone's settings.",
+        ar: 'يحتاج «جواب» إلى الكاميرا لالتقاط الصور ومقاطع الفيديو. فعّلها من إعدادات هاتفك.',
+    },
+    microphoneDeniedTitle: {en: 'Allow microphone access', ar: 'اسمح بالوصول إلى الميكروفون'},
+    microphoneDeniedBody: {
+        en: "Jawab needs the microphone to record voice notes. Turn it on in your phone's settings.",
+        ar: 'يحتاج «جواب» إلى الميكروفون لتسجيل الرسائل الصوتية. فعّله من إعدادات هاتفك.',
+    },
+} satisfies MessageCatalog;

@@ -39,6 +39,7 @@ export function createFakeMediaServices(): FakeMediaServices {
         },
         VideoPlayer: FakeVideoPlayer,
         createVideoThumbnail: (videoUri) => Promise.resolve(videoUri),
+        getCachedImageUri: () => Promise.resolve(null),
         shareFile(attachment, uri) {
             services.sharedFiles.push({attachment, uri});
             return Promise.resolve();

@@ -49,6 +49,7 @@ export function createPreviewMediaServices(): MediaServices {
         createAudioPlayer,
         VideoPlayer,
         createVideoThumbnail,
+        getCachedImageUri: () => Promise.resolve(null),
         shareFile(attachment, uri) {
             window.open(uri, '_blank', 'noopener');
             return Promise.resolve();

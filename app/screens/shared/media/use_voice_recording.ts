@@ -1,0 +1,76 @@
+import {useCallback, useState} from 'react';
+import {useStore} from 'zustand';
+
+import {useSaveAttachment} from '@actions/use_draft_attachments';
+import {useShowToast} from '@components/toast/toast_store';
+import type {AttachmentMetadata} from '@domain/attachment';
+import type {Destination} from '@domain/message_limits';
+import {useLocale} from '@i18n/locale_context';
+import {useSession} from '@session/session_context';
+import {playLightHaptic} from '@utils/haptics';
+
+import {useOnBlur} from './use_on_blur';
+import {usePlayback} from './use_playback';
+import {createVoiceCapture} from './voice_capture';
+
+export type VoiceRecordingOptions = {
+    destination: Destination;
+    /** The attachment's file has already been saved in `queuedFiles`. */
+    onRecorded: (attachment: AttachmentMetadata) => Promise<void>;
+};
+
+export function useVoiceRecording({destination, onRecorded}: VoiceRecordingOptions) {
+    const {services, reportError} = useSession();
+    const {translate} = useLocale();
+    const showToast = useShowToast();
+    const playback = usePlayback();
+    const saveAttachment = useSaveAttachment();
+    const [capture] = useState(() => createVoiceCapture(services.media.recorder));
+    const [isHandsFree, setIsHandsFree] = useState(false);
+    const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+
+    async function startRecording(mode: 'held' | 'hands_free'): Promise<void> {
+        playback.stopPlayback();
+        playLightHaptic();
+        setIsHandsFree(mode === 'hands_free');
+        setIsPermissionDenied((await capture.startCapture()) === 'permission_denied');
+    }
+
+    const startHandsFree = () => void startRecording('hands_free').catch(reportError);
+
+    function showHint(): void {
+        showToast({
+            icon: 'microphone-outline',
+            message: translate('media.holdToRecord'),
+            action: {label: translate('media.recordHandsFree'), onPress: startHandsFree},
+        });
+    }
+
+    async function sendRecording(): Promise<void> {
+        const file = await capture.finishCapture();
+        if (file) {
+            playLightHaptic();
+            await onRecorded(await saveAttachment(file, destination));
+        } else if (!isHandsFree && !isPermissionDenied) {
+            showHint();
+        }
+    }
+
+    const discardRecording = useCallback(
+        () => void capture.discardCapture().catch(reportError),
+        [capture, reportError],
+    );
+    useOnBlur(discardRecording);
+
+    return {
+        ...useStore(capture.store),
+        isHandsFree,
+        isPermissionDenied,
+        dismissPermissionSheet: () => setIsPermissionDenied(false),
+        showHint,
+        startHeld: () => void startRecording('held').catch(reportError),
+        startHandsFree,
+        sendRecording: () => void sendRecording().catch(reportError),
+        discardRecording,
+    };
+}
