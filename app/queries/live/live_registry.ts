@@ -5,8 +5,8 @@ import {createRequiredContext} from '@utils/required_context';
 import {startLiveSubscription, type LiveSource, type LiveSubscription} from './live_subscription';
 import type {StoredCache} from './stored_cache';
 
-export function getSourceId({key, limit}: Pick<LiveSource<unknown>, 'key' | 'limit'>): string {
-    return JSON.stringify([key, limit]);
+export function getSourceId({key, limit, filterKey}: Pick<LiveSource<unknown>, 'key' | 'limit' | 'filterKey'>): string {
+    return JSON.stringify([key, limit, filterKey]);
 }
 
 /** Runs one listener for each source, however many components read it. */

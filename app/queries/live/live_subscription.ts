@@ -11,6 +11,8 @@ export type LiveSource<Data> = {
     key: CacheKey;
     /** The query's limit, where it grows. A new value restarts the listener and keeps the rows meanwhile. */
     limit?: number;
+    /** The query's filter, where it changes under one `key`. A new value acts like a new `limit`. */
+    filterKey?: string;
     listen: Listen<Data>;
     /** Selects the bounded part to keep on the device. Without it nothing is stored. */
     selectStoredData?: (data: Data) => Data;
