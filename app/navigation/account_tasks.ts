@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 
+import {usePhoneLine} from '@actions/phone/use_phone_line';
 import {useAccountSync} from '@actions/use_account_sync';
 import {useConnectionRecovery} from '@actions/use_connection_recovery';
 import {useHideToastOnUnmount} from '@components/toast/toast_store';
@@ -9,6 +10,7 @@ import {useOutbox} from '@outbox/use_outbox';
 export function AccountTasks() {
     useAccountSync();
     useConnectionRecovery();
+    usePhoneLine();
     useHideToastOnUnmount();
 
     const outbox = useOutbox();

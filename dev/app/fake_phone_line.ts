@@ -135,6 +135,9 @@ export function createFakePhoneLine({isAutomatic = true}: FakePhoneLineOptions =
         answerCall,
         /** Ends the call from the other side, for example with `busy` or `remote_hangup`. */
         endCall,
+        setAutomatic(isEnabled: boolean) {
+            isAutomatic = isEnabled;
+        },
         denyMicrophone() {
             isMicrophoneDenied = true;
         },

@@ -1,12 +1,110 @@
-import type {ScreenProps} from '@app/routes';
-import {Screen} from '@components/screen';
-import {ListSkeleton} from '@components/skeleton';
-import {TabHeader} from '@screens/shared/tab_header';
+import {getStringAsync} from 'expo-clipboard';
+import {useState} from 'react';
+import {View} from 'react-native';
 
-export function KeypadScreen({route}: ScreenProps<'Keypad'>) {
+import {usePhoneState} from '@actions/phone/phone_store';
+import {useLineNotice} from '@actions/phone/use_line_notice';
+import {usePlaceCall} from '@actions/use_place_call';
+import {Icon} from '@components/icon';
+import {Notice} from '@components/notice';
+import {Screen} from '@components/screen';
+import {useShowError, useShowToast} from '@components/toast/toast_store';
+import {Touchable} from '@components/touchable';
+import {appendDialKey, extractDialInput} from '@domain/dial_input';
+import {useLocale} from '@i18n/locale_context';
+import {DIAL_KEY_SHAPE, DialPad} from '@screens/shared/phone/dial_pad';
+import {LineHeader} from '@screens/shared/phone/line_header';
+import {createStylesHook} from '@theme/theme_context';
+import {playLightHaptic} from '@utils/haptics';
+
+import {NumberDisplay} from './number_display';
+
+const useStyles = createStylesHook(({colors}) => ({
+    body: {flex: 1, justifyContent: 'center', paddingVertical: 4},
+    sideButton: DIAL_KEY_SHAPE,
+    callButton: {...DIAL_KEY_SHAPE, backgroundColor: colors.successFill},
+}));
+
+export function KeypadScreen() {
+    const styles = useStyles();
+    const {translate} = useLocale();
+    const showToast = useShowToast();
+    const showError = useShowError();
+    const placeCall = usePlaceCall();
+    const lineNotice = useLineNotice();
+    const isInCall = usePhoneState(({call}) => call !== null && call.end === null);
+    const [input, setInput] = useState('');
+    const [lastDialledInput, setLastDialledInput] = useState('');
+
+    async function pasteNumber() {
+        const pastedInput = extractDialInput(await getStringAsync());
+        if (pastedInput === null) {
+            showToast({icon: 'content-paste', message: translate('calls.nothingToPaste')});
+        } else {
+            setInput(pastedInput);
+        }
+    }
+
+    function deleteDigit() {
+        playLightHaptic();
+        setInput((currentInput) => currentInput.slice(0, -1));
+    }
+
+    function dialInput() {
+        if (input === '') {
+            setInput(lastDialledInput);
+            return;
+        }
+        placeCall(input);
+        if (!isInCall) {
+            setLastDialledInput(input);
+            setInput('');
+        }
+    }
+
+    const pasteButton = (
+        <Touchable
+            aria-label={translate('calls.paste')}
+            onPress={() => void pasteNumber().catch(showError)}
+            style={styles.sideButton}
+        >
+            <Icon name='content-paste' />
+        </Touchable>
+    );
+    const callButton = (
+        <Touchable
+            aria-label={translate('calls.call')}
+            disabled={lineNotice !== null}
+            onPress={dialInput}
+            style={styles.callButton}
+        >
+            <Icon name='phone' size={30} color='onPrimary' />
+        </Touchable>
+    );
+    const deleteButton = (
+        <Touchable
+            aria-label={translate('calls.deleteDigit')}
+            accessibilityHint={translate('calls.clearHint')}
+            disabled={input === ''}
+            onPress={deleteDigit}
+            onLongPress={() => setInput('')}
+            style={styles.sideButton}
+        >
+            <Icon name='backspace-outline' size={26} />
+        </Touchable>
+    );
+
     return (
-        <Screen header={<TabHeader title={route.name} />}>
-            <ListSkeleton />
+        <Screen header={<LineHeader title={translate('tabs.keypad')} />}>
+            {lineNotice ? <Notice {...lineNotice} /> : null}
+            <View style={styles.body}>
+                <NumberDisplay input={input} />
+                <DialPad
+                    hasPlusKey
+                    onPressKey={(key) => setInput((currentInput) => appendDialKey(currentInput, key))}
+                    actions={{start: pasteButton, center: callButton, end: deleteButton}}
+                />
+            </View>
         </Screen>
     );
 }

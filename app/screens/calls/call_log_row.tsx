@@ -1,0 +1,68 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+
+import {Icon} from '@components/icon';
+import {ListRow, ListRowDivider} from '@components/list_row';
+import {Text} from '@components/text';
+import type {CallLog} from '@domain/call_log';
+import {joinDetails} from '@i18n/format_details';
+import {formatClockTime, formatDuration} from '@i18n/format_time';
+import {useLocale} from '@i18n/locale_context';
+import type {CallParty} from '@queries/call_parties';
+import {formatCallNumber} from '@screens/shared/phone/format_call_number';
+import {createStylesHook} from '@theme/theme_context';
+
+type Props = {callLog: CallLog; party: CallParty | undefined; onRedial: (number: string) => void};
+
+const DIRECTION_ICONS = {in: 'phone-incoming-outline', out: 'phone-outgoing-outline'} as const;
+
+const useStyles = createStylesHook(({colors}) => ({
+    circle: {
+        width: 40,
+        height: 40,
+        borderRadius: 20,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors.fill,
+    },
+    missedCircle: {backgroundColor: colors.errorTint},
+}));
+
+export const CallLogRow = memo(function CallLogRow({callLog, party, onRedial}: Props) {
+    const styles = useStyles();
+    const locale = useLocale();
+    const {direction, number, outcome} = callLog;
+    const isMissed = outcome === 'missed';
+    const numberLabel = formatCallNumber(number, party, locale);
+    const title = party?.name ?? numberLabel;
+    const result =
+        outcome === 'answered' ? formatDuration(callLog.duration_s) : locale.translate(`calls.outcome_${outcome}`);
+    const details = joinDetails([party && numberLabel, result], locale);
+    const time = formatClockTime(callLog.started_at);
+
+    return (
+        <>
+            <ListRow
+                leading={
+                    <View style={[styles.circle, isMissed && styles.missedCircle]}>
+                        <Icon
+                            name={isMissed ? 'phone-missed-outline' : DIRECTION_ICONS[direction]}
+                            size={20}
+                            color={isMissed ? 'error' : 'text'}
+                        />
+                    </View>
+                }
+                title={title}
+                subtitle={
+                    <Text size={14} color={isMissed ? 'error' : 'secondaryText'} numberOfLines={1}>
+                        {details}
+                    </Text>
+                }
+                time={time}
+                accessibilityLabel={[title, locale.translate(`calls.direction_${direction}`), details, time].join(', ')}
+                onPress={() => onRedial(number)}
+            />
+            <ListRowDivider />
+        </>
+    );
+});

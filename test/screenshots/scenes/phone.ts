@@ -1,0 +1,95 @@
+const CUSTOMER_NUMBER = '0500000001';
+
+function createPhoneActions({page, findText, openTab, pressButton, translate}) {
+    const pressExactButton = (name) =>
+        page.getByRole('button', {name, exact: true}).filter({visible: true}).last().click();
+    return {
+        pressExactButton,
+        controlLine: (method, argument) =>
+            page.evaluate(([name, value]) => window.standIns.phoneLine[name](value), [method, argument]),
+        async pressKeys(keys) {
+            for (const key of keys) {
+                await pressExactButton(key);
+            }
+        },
+        async openConnectedTab(tab) {
+            await openTab(tab);
+            await findText(new RegExp(`· ${translate('calls.line_connected')}$`)).waitFor();
+        },
+        closeCall: () => pressButton(translate('common.close')),
+    };
+}
+
+export const SCENES = {
+    keypad: {
+        async run(preview) {
+            const {capture, findText} = preview;
+            const {controlLine, openConnectedTab, pressKeys} = createPhoneActions(preview);
+            await openConnectedTab('keypad');
+            await capture('phone_keypad_empty');
+            await pressKeys(CUSTOMER_NUMBER);
+            await findText('Noura Al-Salem').waitFor();
+            await capture('phone_keypad_match');
+            await controlLine('failLine');
+            await capture('phone_keypad_line_failed');
+        },
+    },
+    noExtension: {
+        login: 'agentWithoutExtension',
+        async run({capture, findText, openTab, translate}) {
+            await openTab('keypad');
+            await capture('phone_keypad_no_extension');
+            await openTab('calls');
+            await findText(translate('calls.emptyTitle')).waitFor();
+            await capture('phone_calls_empty');
+        },
+    },
+    history: {
+        async run(preview) {
+            const {capture, findText, setOffline} = preview;
+            await createPhoneActions(preview).openConnectedTab('calls');
+            await findText('Priya Nair').waitFor();
+            await capture('phone_calls');
+            await setOffline(true);
+            await capture('phone_calls_offline');
+        },
+    },
+    call: {
+        login: 'agent',
+        async run(preview) {
+            const {capture, openTab, pressByRole, translate} = preview;
+            const {closeCall, controlLine, openConnectedTab, pressExactButton, pressKeys} = createPhoneActions(preview);
+            await openConnectedTab('keypad');
+            await controlLine('setAutomatic', false);
+            await pressKeys(CUSTOMER_NUMBER);
+            await pressExactButton(translate('calls.call'));
+            await capture('phone_call_calling');
+            await controlLine('answerCall');
+            await pressByRole('switch', translate('calls.mute'));
+            await capture('phone_call_connected');
+            await pressExactButton(translate('calls.showTones'));
+            await pressKeys('12#');
+            await capture('phone_call_tones');
+            await pressExactButton(translate('calls.minimize'));
+            await openTab('inbox');
+            await capture('phone_call_bar');
+            await pressByRole('button', translate('calls.returnToCall'));
+            await controlLine('endCall', 'connection_lost');
+            await capture('phone_call_ended');
+            await closeCall();
+        },
+    },
+    incoming: {
+        login: 'agent',
+        async run(preview) {
+            const {capture, translate} = preview;
+            const {controlLine, openConnectedTab, pressExactButton} = createPhoneActions(preview);
+            await openConnectedTab('calls');
+            await controlLine('receiveCall', '+971500000042');
+            await capture('phone_call_incoming');
+            await controlLine('denyMicrophone');
+            await pressExactButton(translate('calls.answer'));
+            await capture('phone_call_microphone_denied');
+        },
+    },
+};
