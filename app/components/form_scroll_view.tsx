@@ -1,11 +1,10 @@
-import {createContext, useCallback, useRef, type ReactNode} from 'react';
+import {createContext, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {useFieldReveal} from './use_field_reveal';
 
 /** A `TextField` passes its view on focus, so that the enclosing form can keep it visible. */
 export const FieldFocusContext = createContext<((field: View | null) => void) | null>(null);
-
-/** Leaves room below the focused field for its error and the start of what follows. */
-const SPACE_BELOW_FIELD = 80;
 
 const styles = StyleSheet.create({
     scrollView: {flex: 1},
@@ -15,24 +14,7 @@ const styles = StyleSheet.create({
 
 /** Scrolls the focused field into view whenever the keyboard shrinks the form. */
 export function FormScrollView({children}: {children: ReactNode}) {
-    const scrollViewRef = useRef<ScrollView>(null);
-    const contentRef = useRef<View>(null);
-    const focusedFieldRef = useRef<View>(null);
-    const viewportRef = useRef({height: 0, offset: 0});
-
-    const revealField = useCallback((field: View | null) => {
-        focusedFieldRef.current = field;
-        if (!contentRef.current) {
-            return;
-        }
-        field?.measureLayout(contentRef.current, (_x, fieldTop, _width, fieldHeight) => {
-            const requiredOffset = fieldTop + fieldHeight + SPACE_BELOW_FIELD - viewportRef.current.height;
-            if (requiredOffset > viewportRef.current.offset) {
-                scrollViewRef.current?.scrollTo({y: requiredOffset, animated: false});
-            }
-        });
-    }, []);
-
+    const {scrollViewRef, contentRef, revealField, trackScrollOffset, setVisibleHeight} = useFieldReveal();
     return (
         <ScrollView
             ref={scrollViewRef}
@@ -40,13 +22,8 @@ export function FormScrollView({children}: {children: ReactNode}) {
             contentContainerStyle={styles.grow}
             keyboardShouldPersistTaps='handled'
             scrollEventThrottle={16}
-            onScroll={({nativeEvent}) => {
-                viewportRef.current.offset = nativeEvent.contentOffset.y;
-            }}
-            onLayout={({nativeEvent}) => {
-                viewportRef.current.height = nativeEvent.layout.height;
-                revealField(focusedFieldRef.current);
-            }}
+            onScroll={trackScrollOffset}
+            onLayout={({nativeEvent}) => setVisibleHeight(nativeEvent.layout.height)}
         >
             <View ref={contentRef} collapsable={false} style={styles.content}>
                 <FieldFocusContext value={revealField}>{children}</FieldFocusContext>

@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {Keyboard, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useLocale} from '@i18n/locale_context';
 import {GUTTER, MIN_TOUCH_TARGET, RADII} from '@theme/dimensions';
@@ -14,10 +14,13 @@ import {createStylesHook} from '@theme/theme_context';
 import {playLightHaptic} from '@utils/haptics';
 import {useBackKey} from '@utils/use_back_key';
 
+import {FieldFocusContext} from './form_scroll_view';
 import {BackButton} from './header_bar';
+import {useKeyboardHeight} from './keyboard/keyboard_height';
 import {KeyboardInset} from './keyboard/keyboard_inset';
 import {Text} from './text';
 import {IsInsideSheetContext} from './text_input';
+import {useFieldReveal} from './use_field_reveal';
 
 type Props = {
     isOpen: boolean;
@@ -72,6 +75,10 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
 export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInput, children}: Props) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const topInset = insets.top + TOP_GAP;
+    const maxHeight = useSafeAreaFrame().height - topInset;
+    const keyboardHeight = useKeyboardHeight();
+    const {scrollViewRef, contentRef, revealField, trackScrollOffset, setVisibleHeight} = useFieldReveal();
     const modalRef = useRef<BottomSheetModal>(null);
     // The modal cannot be presented again after dismiss() has been called on it while already dismissed.
     const isPresentedRef = useRef(false);
@@ -109,12 +116,24 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
             keyboardBehavior='extend'
             snapPoints={hasTextInput ? FULL_HEIGHT_SNAP_POINTS : undefined}
             stackBehavior='push'
-            topInset={insets.top + TOP_GAP}
+            topInset={topInset}
             onDismiss={handleDismiss}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+            <BottomSheetScrollView
+                ref={scrollViewRef}
+                keyboardShouldPersistTaps='handled'
+                onScroll={hasTextInput ? trackScrollOffset : undefined}
+                // The inset below makes the content grow with the keyboard.
+                onContentSizeChange={() => setVisibleHeight(maxHeight - keyboardHeight.get())}
+            >
                 <KeyboardInset background='surface'>
-                    <View aria-modal onAccessibilityEscape={onClose} style={styles.content}>
+                    <View
+                        ref={contentRef}
+                        collapsable={false}
+                        aria-modal
+                        onAccessibilityEscape={onClose}
+                        style={styles.content}
+                    >
                         <View style={styles.header}>
                             {onBack ? <BackButton onPress={onBack} /> : null}
                             <Text
@@ -130,7 +149,9 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
                             </Text>
                             {headerAction}
                         </View>
-                        <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+                        <IsInsideSheetContext value>
+                            <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
+                        </IsInsideSheetContext>
                     </View>
                 </KeyboardInset>
             </BottomSheetScrollView>
