@@ -8,7 +8,7 @@ import {Text} from './text';
 import {Touchable} from './touchable';
 
 type Props<Value> = {
-    segments: readonly {value: Value; label: string; count?: number}[];
+    segments: readonly {value: Value; label: string; count?: string}[];
     selectedValue: Value;
     onSelect: (value: Value) => void;
 };
