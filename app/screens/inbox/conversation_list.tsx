@@ -1,0 +1,81 @@
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {useCallback, useEffect, useState} from 'react';
+import {RefreshControl} from 'react-native';
+
+import {useRefreshInbox} from '@actions/use_refresh_inbox';
+import type {Conversation} from '@domain/conversation';
+import type {InboxList} from '@queries/inbox/use_inbox_lists';
+import {useCurrentAgent} from '@session/session_context';
+import {useTheme} from '@theme/theme_context';
+
+import {ListFooter} from './list_footer';
+import {ConversationRow} from './row/conversation_row';
+import type {RowAction} from './row/row_actions';
+import {useRowSources} from './use_row_sources';
+
+type Props = {
+    list: InboxList;
+    isStatusShown: boolean;
+    onRowAction: (action: RowAction, conversation: Conversation) => void;
+};
+
+// The list would otherwise hide a new first row above the viewport, and scroll after a row that moves to the top.
+const VISIBLE_CONTENT_POSITION = {disabled: true};
+
+function getConversationId({id}: Conversation): string {
+    return id;
+}
+
+export function ConversationList({list, isStatusShown, onRowAction}: Props) {
+    const {colors} = useTheme();
+    const currentAgent = useCurrentAgent();
+    const getRowSources = useRowSources(isStatusShown);
+    const refresh = useRefreshInbox();
+    const [swipedRowId, setSwipedRowId] = useState<string | null>(null);
+
+    // onEndReached fires once for each length, which is too few when a page adds no row that matches the filters.
+    const rowCount = list.conversations?.length ?? 0;
+    const [endReachedAtRowCount, setEndReachedAtRowCount] = useState(0);
+    const {loadMore} = list;
+    useEffect(() => {
+        if (rowCount <= endReachedAtRowCount) {
+            loadMore();
+        }
+    }, [rowCount, endReachedAtRowCount, loadMore]);
+
+    const renderRow = useCallback(
+        ({item}: ListRenderItemInfo<Conversation>) => (
+            <ConversationRow
+                {...getRowSources(item)}
+                currentAgent={currentAgent}
+                isSwiped={item.id === swipedRowId}
+                onSwipedRowChange={setSwipedRowId}
+                onAction={onRowAction}
+            />
+        ),
+        [getRowSources, currentAgent, swipedRowId, onRowAction],
+    );
+
+    return (
+        <FlashList
+            testID='inbox.list'
+            data={list.conversations}
+            keyExtractor={getConversationId}
+            renderItem={renderRow}
+            maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+            ListFooterComponent={<ListFooter list={list} />}
+            onEndReached={() => setEndReachedAtRowCount(rowCount)}
+            onEndReachedThreshold={2}
+            onScrollBeginDrag={() => setSwipedRowId(null)}
+            refreshControl={
+                <RefreshControl
+                    refreshing={refresh.isPending}
+                    onRefresh={() => refresh.mutate()}
+                    tintColor={colors.secondaryText}
+                    colors={[colors.link]}
+                    progressBackgroundColor={colors.tabBar}
+                />
+            }
+        />
+    );
+}

@@ -1,0 +1,51 @@
+import {Avatar} from '@components/avatar';
+import {OptionRow} from '@components/option_row';
+import {SectionTitle} from '@components/section_title';
+import {hasCustomerAccess} from '@domain/permissions';
+import {useLocale} from '@i18n/locale_context';
+import {canFilterByColleague} from '@queries/inbox/inbox_view';
+import {useWorkspaceList} from '@queries/workspace_lists';
+
+import type {FilterPageProps} from './filter_page_props';
+
+function sortByName<Item extends {name: string}>(items: Item[]): Item[] {
+    return [...items].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
+    const {translate} = useLocale();
+    const {teamId, colleagueId} = view.filters;
+    const teams = sortByName(useWorkspaceList('teams'));
+    const agents = useWorkspaceList('agents');
+    const colleagues = canFilterByColleague(view) ? sortByName(agents.filter(hasCustomerAccess)) : [];
+    return (
+        <>
+            <OptionRow
+                icon='account-outline'
+                label={translate('inbox.anyAssignee')}
+                isSelected={teamId === null && !colleagues.some(({id}) => id === colleagueId)}
+                onPress={() => onChangeFilters({teamId: null, colleagueId: null})}
+            />
+            {teams.length > 0 ? <SectionTitle title={translate('inbox.teams')} /> : null}
+            {teams.map(({id, name}) => (
+                <OptionRow
+                    key={id}
+                    icon='account-multiple-outline'
+                    label={name}
+                    isSelected={id === teamId}
+                    onPress={() => onChangeFilters({teamId: id, colleagueId: null})}
+                />
+            ))}
+            {colleagues.length > 0 ? <SectionTitle title={translate('inbox.colleagues')} /> : null}
+            {colleagues.map(({id, name, avatar_url: avatarUrl, availability}) => (
+                <OptionRow
+                    key={id}
+                    leading={<Avatar name={name} imageUrl={avatarUrl} availability={availability} size={32} />}
+                    label={name}
+                    isSelected={id === colleagueId}
+                    onPress={() => onChangeFilters({teamId: null, colleagueId: id})}
+                />
+            ))}
+        </>
+    );
+}
