@@ -6,8 +6,10 @@ import type {ComponentType, ReactNode} from 'react';
 
 import type {WorkspaceConfig} from '@domain/workspace_config';
 
+import type {DateTimePickerProps} from './date_time_picker';
 import type {MediaServices} from './media';
 import type {LoadPhoneLine} from './phone_line';
+import type {PushGateway} from './push_gateway';
 
 export type FirebaseConnection = {app: FirebaseApp; auth: Auth; firestore: Firestore; functions: Functions};
 
@@ -33,6 +35,8 @@ export type AppServices = {
     keyValueStore: KeyValueStore;
     network: NetworkMonitor;
     KeyboardProvider: ComponentType<{children: ReactNode}>;
+    DateTimePicker: ComponentType<DateTimePickerProps>;
     media: MediaServices;
     loadPhoneLine: LoadPhoneLine;
+    push: PushGateway;
 };

@@ -5,8 +5,10 @@ import {setLogLevel} from 'firebase/firestore';
 import {securePersistence} from '@adapters/secure_persistence';
 import {App} from '@app/app';
 import {createEmulatorServices} from '@dev/app/emulator_services';
+import {FakeDateTimePicker} from '@dev/app/fake_date_time_picker';
 import {createFakeKeyboard} from '@dev/app/fake_keyboard';
 import {createFakePhoneLine} from '@dev/app/fake_phone_line';
+import {createFakePush} from '@dev/app/fake_push';
 import {createFakeMediaServices} from '@dev/app/media/fake_media_services';
 
 import {createFakeNetwork} from '../factories/fake_network';
@@ -30,11 +32,15 @@ export async function createDevice(serviceOverrides = {}) {
     const proxy = await startEmulatorProxy();
     const keyboard = createFakeKeyboard();
     const phoneLine = createFakePhoneLine({isAutomatic: false});
+    const network = serviceOverrides.network ?? createFakeNetwork();
+    const push = createFakePush(network);
     const services = {
         ...createEmulatorServices(securePersistence, proxy.ports),
         keyValueStore: createMemoryKeyValueStore(),
-        network: createFakeNetwork(),
+        network,
+        push: push.gateway,
         KeyboardProvider: keyboard.KeyboardProvider,
+        DateTimePicker: FakeDateTimePicker,
         media: createFakeMediaServices(),
         loadPhoneLine: phoneLine.loadPhoneLine,
         ...serviceOverrides,
@@ -46,6 +52,7 @@ export async function createDevice(serviceOverrides = {}) {
         keyboard,
         phoneLine,
         proxy,
+        push,
 
         launchApp() {
             renderedApp = render(<App services={services} />);

@@ -1,16 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {browserLocalPersistence} from 'firebase/auth';
-import {TextInput} from 'react-native';
+import {Appearance, TextInput} from 'react-native';
 
 import type {AppServices, NetworkMonitor} from '@services/app_services';
 
 import {createEmulatorServices} from '../emulator_services';
+import {FakeDateTimePicker} from '../fake_date_time_picker';
 import {createFakePhoneLine} from '../fake_phone_line';
+import {createFakePush} from '../fake_push';
 import {createPreviewMediaServices} from '../media/preview_media_services';
 import {PhoneFrame} from './phone_frame';
 
 // The sheet library calls this when its input blurs, and react-native-web lacks it.
 Object.assign(TextInput.State, {currentlyFocusedInput: () => null});
+
+// react-native-web lacks this too. A browser has no system dialogs for it to restyle.
+Object.assign(Appearance, {setColorScheme: () => undefined});
 
 const network: NetworkMonitor = {
     isOnline: () => navigator.onLine,
@@ -23,15 +28,18 @@ const network: NetworkMonitor = {
 };
 
 const phoneLine = createFakePhoneLine();
+const push = createFakePush(network);
 
 /** Browser tests and screenshots drive the stand-ins through `window.standIns`. */
-Object.assign(window, {standIns: {phoneLine}});
+Object.assign(window, {standIns: {push, phoneLine}});
 
 export const services: AppServices = {
     ...createEmulatorServices(browserLocalPersistence),
     keyValueStore: AsyncStorage,
     network,
     KeyboardProvider: PhoneFrame,
+    DateTimePicker: FakeDateTimePicker,
     media: createPreviewMediaServices(),
     loadPhoneLine: phoneLine.loadPhoneLine,
+    push: push.gateway,
 };

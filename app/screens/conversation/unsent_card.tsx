@@ -1,0 +1,89 @@
+import {setStringAsync} from 'expo-clipboard';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {Button} from '@components/button';
+import {ConfirmSheet} from '@components/confirm_sheet';
+import {Icon} from '@components/icon';
+import {CONTENT_TYPE_ICONS} from '@components/model_icons';
+import {Text} from '@components/text';
+import {useShowError, useShowToast} from '@components/toast/toast_store';
+import {useLocale} from '@i18n/locale_context';
+import {GUTTER, RADII} from '@theme/dimensions';
+import {createStylesHook} from '@theme/theme_context';
+
+import type {UnsentItem} from './use_unsent_items';
+
+const CAPTION_KEYS = {
+    draft: {reply: 'conversation.draftReply', note: 'conversation.draftNote'},
+    outbox: {reply: 'conversation.unsentReply', note: 'conversation.unsentNote'},
+} as const;
+
+const useStyles = createStylesHook(({colors}) => ({
+    card: {
+        gap: 4,
+        marginHorizontal: GUTTER,
+        marginBottom: 12,
+        paddingHorizontal: GUTTER,
+        paddingTop: 12,
+        borderRadius: RADII.card,
+        backgroundColor: colors.surface,
+    },
+    note: {borderWidth: 1, borderColor: colors.noteBorder, backgroundColor: colors.noteBackground},
+    attachment: {flexDirection: 'row', alignItems: 'center', gap: 6},
+    fileName: {flexShrink: 1},
+    actions: {flexDirection: 'row', justifyContent: 'flex-end', gap: 24},
+}));
+
+export function UnsentCard({item: {source, kind, text, attachments, discardItem}}: {item: UnsentItem}) {
+    const styles = useStyles();
+    const {translate} = useLocale();
+    const showToast = useShowToast();
+    const showError = useShowError();
+    const [isConfirming, setIsConfirming] = useState(false);
+
+    function copyText(): void {
+        setStringAsync(text).then(
+            () => showToast({icon: 'content-copy', message: translate('common.copied')}),
+            showError,
+        );
+    }
+
+    return (
+        <View style={[styles.card, kind === 'note' && styles.note]}>
+            <Text size={12} weight='semibold' color={kind === 'note' ? 'noteText' : 'secondaryText'}>
+                {translate(CAPTION_KEYS[source][kind])}
+            </Text>
+            {attachments.map(({id, type, file_name: fileName}) => (
+                <View key={id} style={styles.attachment}>
+                    <Icon name={CONTENT_TYPE_ICONS[type]} size={18} />
+                    <Text size={14} direction='content' numberOfLines={1} style={styles.fileName}>
+                        {type === 'file' ? fileName : translate(`contentType.${type}`)}
+                    </Text>
+                </View>
+            ))}
+            {text === '' ? null : (
+                <Text selectable size={15} color='title' direction='content'>
+                    {text}
+                </Text>
+            )}
+            <View style={styles.actions}>
+                <Button
+                    variant='text'
+                    label={translate('conversation.discard')}
+                    onPress={() => setIsConfirming(true)}
+                />
+                {text === '' ? null : <Button variant='text' label={translate('common.copy')} onPress={copyText} />}
+            </View>
+            <ConfirmSheet
+                isDestructive
+                isOpen={isConfirming}
+                title={translate('conversation.discardTitle')}
+                body={translate('conversation.discardBody')}
+                confirmLabel={translate('conversation.confirmDiscard')}
+                onClose={() => setIsConfirming(false)}
+                onConfirm={discardItem}
+            />
+        </View>
+    );
+}

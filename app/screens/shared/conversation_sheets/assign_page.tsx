@@ -1,0 +1,125 @@
+import {View} from 'react-native';
+
+import {useChangeConversation} from '@actions/use_change_conversation';
+import {Avatar} from '@components/avatar';
+import {Icon, type IconName} from '@components/icon';
+import {OptionRow} from '@components/option_row';
+import {SectionTitle} from '@components/section_title';
+import {AVAILABILITIES, type Agent} from '@domain/agent';
+import type {ConversationChange} from '@domain/conversation_changes';
+import {canChangeAssignee} from '@domain/permissions';
+import type {Team} from '@domain/workspace';
+import {useLocale} from '@i18n/locale_context';
+import {useCurrentAgent} from '@session/session_context';
+import {createStylesHook} from '@theme/theme_context';
+
+import {PageHint} from './page_hint';
+import type {PageProps} from './page_props';
+import {SearchableOptions} from './searchable_options';
+import {useAssigneeOptions} from './use_assignee_options';
+
+const AVATAR_SIZE = 32;
+
+const UNASSIGN_CHANGES: ConversationChange[] = [
+    {type: 'assign_team', value: null},
+    {type: 'assign_agent', value: null},
+];
+
+const useStyles = createStylesHook(({colors}) => ({
+    circle: {
+        width: AVATAR_SIZE,
+        height: AVATAR_SIZE,
+        borderRadius: AVATAR_SIZE / 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors.fill,
+    },
+}));
+
+function IconCircle({icon}: {icon: IconName}) {
+    return (
+        <View style={useStyles().circle}>
+            <Icon name={icon} size={18} />
+        </View>
+    );
+}
+
+function compareAvailability(first: Agent, second: Agent): number {
+    return AVAILABILITIES.indexOf(first.availability) - AVAILABILITIES.indexOf(second.availability);
+}
+
+export function AssignPage({conversation, onClose}: PageProps) {
+    const {translate} = useLocale();
+    const currentAgent = useCurrentAgent();
+    const changeConversation = useChangeConversation();
+    const options = useAssigneeOptions();
+    const {assignee_agent_id: agentId, assignee_team_id: teamId} = conversation;
+
+    if (!canChangeAssignee(currentAgent, conversation)) {
+        return <PageHint text={translate('conversation.assigneeLocked')} />;
+    }
+
+    function applyAssignment(changes: ConversationChange[], undoMessage: string): void {
+        changeConversation(conversation, changes, {undoMessage});
+        onClose();
+    }
+
+    function renderAgent({id, name, avatar_url: imageUrl, availability}: Agent) {
+        const isCurrentAgent = id === currentAgent.id;
+        const toast = translate(`conversation.${isCurrentAgent ? 'assignedToYouToast' : 'assignedToast'}`, {name});
+        return (
+            <OptionRow
+                key={id}
+                leading={<Avatar name={name} imageUrl={imageUrl} availability={availability} size={AVATAR_SIZE} />}
+                label={isCurrentAgent ? translate('conversation.assignToMe') : name}
+                value={isCurrentAgent ? undefined : translate(`availability.${availability}`)}
+                isSelected={id === agentId}
+                onPress={() => applyAssignment([{type: 'assign_agent', value: id}], toast)}
+            />
+        );
+    }
+
+    function renderTeam({id, name, auto_assign: isAutomatic}: Team) {
+        const toast = translate('conversation.assignedToast', {name});
+        return (
+            <OptionRow
+                key={id}
+                leading={<IconCircle icon='account-group-outline' />}
+                label={name}
+                description={isAutomatic ? translate('conversation.autoAssign') : undefined}
+                isSelected={id === teamId}
+                onPress={() => applyAssignment([{type: 'assign_team', value: id}], toast)}
+            />
+        );
+    }
+
+    function renderOptions(matches: (Agent | Team)[], hasQuery: boolean) {
+        const colleagues = matches.filter((option) => 'role' in option).sort(compareAvailability);
+        const teams = matches.filter((option) => 'member_ids' in option);
+        return (
+            <>
+                {hasQuery ? null : renderAgent(currentAgent)}
+                {!hasQuery && (agentId !== null || teamId !== null) ? (
+                    <OptionRow
+                        leading={<IconCircle icon='account-off-outline' />}
+                        label={translate('conversation.unassign')}
+                        onPress={() => applyAssignment(UNASSIGN_CHANGES, translate('conversation.unassignedToast'))}
+                    />
+                ) : null}
+                {colleagues.length > 0 ? <SectionTitle title={translate('conversation.colleagues')} /> : null}
+                {colleagues.map(renderAgent)}
+                {teams.length > 0 ? <SectionTitle title={translate('conversation.teams')} /> : null}
+                {teams.map(renderTeam)}
+            </>
+        );
+    }
+
+    return (
+        <SearchableOptions
+            options={options}
+            getName={({name}) => name}
+            placeholder={translate('conversation.searchAssignees')}
+            renderOptions={renderOptions}
+        />
+    );
+}

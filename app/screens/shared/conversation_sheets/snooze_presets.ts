@@ -1,0 +1,29 @@
+import {fromZonedTime, toZonedTime} from 'date-fns-tz';
+import {addDays} from 'date-fns/addDays';
+import {addHours} from 'date-fns/addHours';
+import {format} from 'date-fns/format';
+import {nextDay} from 'date-fns/nextDay';
+import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
+
+import type {Workspace} from '@domain/workspace';
+
+export const SNOOZE_PRESETS = ['inOneHour', 'tomorrow', 'nextWeek'] as const;
+export type SnoozePreset = (typeof SNOOZE_PRESETS)[number];
+
+type Calendar = {timeZone: string; weekStartDay: Workspace['week_start_day']};
+
+const MORNING_TIME = '09:00';
+
+export function getDeviceTimeZone(): string {
+    return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** A whole minute, as the server stores it. */
+export function getPresetWakeTime(preset: SnoozePreset, now: number, {timeZone, weekStartDay}: Calendar): number {
+    if (preset === 'inOneHour') {
+        return roundToNearestMinutes(addHours(now, 1), {roundingMethod: 'ceil'}).getTime();
+    }
+    const today = toZonedTime(now, timeZone);
+    const wakeDay = preset === 'tomorrow' ? addDays(today, 1) : nextDay(today, weekStartDay);
+    return fromZonedTime(`${format(wakeDay, 'yyyy-MM-dd')}T${MORNING_TIME}`, timeZone).getTime();
+}
