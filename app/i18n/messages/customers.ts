@@ -1,3 +1,51 @@
 import type {MessageCatalog} from '../message_catalog';
 
-export const customers = {} satisfies MessageCatalog;
+export const customers = {
+    // List
+    searchPlaceholder: {en: 'Search customers', ar: 'ابحث عن عميل'},
+    searchHint: {
+        en: 'Search by name, phone, email or company.',
+        ar: 'ابحث بالاسم أو الهاتف أو البريد الإلكتروني أو الشركة.',
+    },
+    addCustomer: {en: 'Add customer', ar: 'إضافة عميل'},
+    emptyTitle: {en: 'No customers yet', ar: 'لا يوجد عملاء بعد'},
+    emptyBody: {
+        en: 'Customers appear here when they first write to you.',
+        ar: 'يظهر العملاء هنا عندما يراسلونكم لأول مرة.',
+    },
+    noDetails: {en: 'No contact details', ar: 'لا توجد بيانات اتصال'},
+    // Profile
+    profileTitle: {en: 'Customer', ar: 'العميل'},
+    editCustomer: {en: 'Edit customer', ar: 'تعديل العميل'},
+    messageAction: {en: 'Message', ar: 'مراسلة'},
+    callAction: {en: 'Call', ar: 'اتصال'},
+    emailAction: {en: 'Email', ar: 'بريد'},
+    add: {en: 'Add', ar: 'إضافة'},
+    messageNeedsPhone: {
+        en: 'Add a phone number to start a WhatsApp conversation',
+        ar: 'أضف رقم هاتف لبدء محادثة واتساب',
+    },
+    callNeedsPhone: {en: 'This customer has no phone number', ar: 'لا يوجد رقم هاتف لهذا العميل'},
+    emailNeedsAddress: {en: 'This customer has no email address', ar: 'لا يوجد بريد إلكتروني لهذا العميل'},
+    noEmailApp: {en: 'No email app is set up on this phone', ar: 'لا يوجد تطبيق بريد على هذا الهاتف'},
+    pastConversations: {en: 'Past conversations', ar: 'المحادثات السابقة'},
+    noConversations: {en: 'No conversations to show', ar: 'لا توجد محادثات لعرضها'},
+    conversationsLoading: {en: 'Conversations are still loading', ar: 'ما زالت المحادثات قيد التحميل'},
+    unavailableTitle: {en: 'This customer is no longer available', ar: 'لم يعد هذا العميل متاحًا'},
+    // Fields
+    name: {en: 'Name', ar: 'الاسم'},
+    phone: {en: 'Phone', ar: 'الهاتف'},
+    email: {en: 'Email', ar: 'البريد الإلكتروني'},
+    company: {en: 'Company', ar: 'الشركة'},
+    location: {en: 'Location', ar: 'الموقع'},
+    labels: {en: 'Labels', ar: 'التصنيفات'},
+    // Form
+    newCustomer: {en: 'New customer', ar: 'عميل جديد'},
+    nameRequired: {en: "Enter the customer's name", ar: 'أدخل اسم العميل'},
+    tooLong: {en: 'The limit is %{limit} characters', ar: 'الحد الأقصى لعدد الأحرف هو %{limit}'},
+    invalidEmail: {en: 'Enter an email like name@company.com', ar: 'أدخل بريدًا مثل name@company.com'},
+    phoneOwner: {en: 'That number belongs to this customer', ar: 'الرقم الذي أدخلته مسجّل لهذا العميل'},
+    discardTitle: {en: 'Discard changes?', ar: 'تجاهل التغييرات؟'},
+    discardBody: {en: "What you've entered won't be saved.", ar: 'لن يُحفظ ما أدخلته.'},
+    discard: {en: 'Discard', ar: 'تجاهل'},
+} satisfies MessageCatalog;

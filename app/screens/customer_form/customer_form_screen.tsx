@@ -1,12 +1,27 @@
 import type {ScreenProps} from '@app/routes';
+import {HeaderBar} from '@components/header_bar';
 import {Screen} from '@components/screen';
 import {ListSkeleton} from '@components/skeleton';
-import {TabHeader} from '@screens/shared/tab_header';
+import {useLocale} from '@i18n/locale_context';
+import {useContact} from '@queries/contact';
+import {MissingContactState} from '@screens/shared/missing_contact_state';
 
-export function CustomerFormScreen({route}: ScreenProps<'CustomerForm'>) {
+import {CustomerForm} from './customer_form';
+
+function EditCustomer({contactId, onBack}: {contactId: string; onBack: () => void}) {
+    const {translate} = useLocale();
+    const contactState = useContact(contactId);
+    if (contactState.data) {
+        return <CustomerForm contact={contactState.data} />;
+    }
     return (
-        <Screen header={<TabHeader title={route.name} />}>
-            <ListSkeleton />
+        <Screen header={<HeaderBar title={translate('customers.editCustomer')} onBack={onBack} />}>
+            <MissingContactState contactState={contactState} skeleton={<ListSkeleton />} />
         </Screen>
     );
+}
+
+export function CustomerFormScreen({navigation, route}: ScreenProps<'CustomerForm'>) {
+    const {contactId} = route.params;
+    return contactId ? <EditCustomer contactId={contactId} onBack={() => navigation.goBack()} /> : <CustomerForm />;
 }

@@ -1,0 +1,73 @@
+import {setStringAsync} from 'expo-clipboard';
+import {StyleSheet} from 'react-native';
+
+import {Icon} from '@components/icon';
+import {Card} from '@components/row_group';
+import {Text} from '@components/text';
+import {useShowError, useShowToast} from '@components/toast/toast_store';
+import {Touchable} from '@components/touchable';
+import type {Contact} from '@domain/contact';
+import {formatPhoneNumber} from '@domain/phone_number';
+import {useLocale} from '@i18n/locale_context';
+import {GUTTER} from '@theme/dimensions';
+import {isolateText} from '@utils/isolate_text';
+
+type DetailName = (typeof DETAIL_NAMES)[number];
+
+type RowProps = {name: DetailName; value: string | null; onEdit: () => void};
+
+const DETAIL_NAMES = ['phone', 'email', 'company', 'location'] as const;
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: 48,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 8,
+    },
+    label: {maxWidth: '45%', marginEnd: 4},
+    value: {flex: 1, minWidth: 0},
+});
+
+/** Copies its value, or opens the form when it has none. The value wraps, because it is read out to customers. */
+function DetailRow({name, value, onEdit}: RowProps) {
+    const {translate, direction} = useLocale();
+    const showToast = useShowToast();
+    const showError = useShowError();
+    const label = translate(`customers.${name}`);
+    const shownValue = value && name === 'phone' ? formatPhoneNumber(value) : value;
+
+    function copyValue(text: string): void {
+        setStringAsync(text).then(() => showToast({icon: 'check', message: translate('common.copied')}), showError);
+    }
+
+    return (
+        <Touchable
+            feedback='highlight'
+            aria-label={`${label}, ${shownValue ?? translate('customers.add')}`}
+            accessibilityHint={value ? translate('common.copy') : undefined}
+            onPress={value ? () => copyValue(value) : onEdit}
+            style={styles.row}
+        >
+            <Text color='title' style={styles.label}>
+                {label}
+            </Text>
+            <Text size={14} color={value ? 'secondaryText' : 'link'} align='end' style={styles.value}>
+                {shownValue ? isolateText(shownValue, direction) : translate('customers.add')}
+            </Text>
+            <Icon name={value ? 'content-copy' : 'plus'} size={16} color={value ? 'outline' : 'link'} />
+        </Touchable>
+    );
+}
+
+export function CustomerDetails({contact, onEdit}: {contact: Contact; onEdit: () => void}) {
+    return (
+        <Card dividerInset={GUTTER}>
+            {DETAIL_NAMES.map((name) => (
+                <DetailRow key={name} name={name} value={contact[name]} onEdit={onEdit} />
+            ))}
+        </Card>
+    );
+}

@@ -1,0 +1,105 @@
+import {View} from 'react-native';
+
+import {Icon} from '@components/icon';
+import {ListRow} from '@components/list_row';
+import {CHANNEL_ICONS} from '@components/model_icons';
+import {Card} from '@components/row_group';
+import {SectionTitle} from '@components/section_title';
+import {Skeleton, SkeletonBlock} from '@components/skeleton';
+import {Text} from '@components/text';
+import type {Conversation} from '@domain/conversation';
+import {joinDetails} from '@i18n/format_details';
+import {formatMessagePreview} from '@i18n/format_preview';
+import {formatRowTime} from '@i18n/format_time';
+import {useLocale} from '@i18n/locale_context';
+import type {LiveData} from '@queries/live/use_live_data';
+import {GUTTER, RADII} from '@theme/dimensions';
+import {createStylesHook} from '@theme/theme_context';
+import {useCurrentTime} from '@utils/use_current_time';
+
+type Props = {conversationsState: LiveData<Conversation[]>; onOpenConversation: (conversationId: string) => void};
+
+const DIVIDER_INSET = 68;
+
+const useStyles = createStylesHook(({colors}) => ({
+    channel: {
+        width: 40,
+        height: 40,
+        borderRadius: 20,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors.fill,
+    },
+    skeleton: {height: 64, marginHorizontal: GUTTER},
+    emptyText: {padding: GUTTER},
+}));
+
+function ConversationRow({conversation, onPress}: {conversation: Conversation; onPress: () => void}) {
+    const styles = useStyles();
+    const locale = useLocale();
+    const {translate} = locale;
+    const {channel, status, last_message: lastMessage} = conversation;
+    const time = formatRowTime(conversation.last_message_at, useCurrentTime(), locale);
+    const title = translate(`status.${status}`);
+    const preview = lastMessage && formatMessagePreview(lastMessage, locale);
+    const snippet =
+        lastMessage?.kind === 'note' ? joinDetails([translate('search.privateNote'), preview], locale) : preview;
+    return (
+        <ListRow
+            leading={
+                <View style={styles.channel}>
+                    <Icon name={CHANNEL_ICONS[channel]} size={20} color='text' />
+                </View>
+            }
+            title={title}
+            subtitle={snippet}
+            time={time}
+            accessibilityLabel={[translate(`channel.${channel}`), title, snippet, time].filter(Boolean).join(', ')}
+            onPress={onPress}
+        />
+    );
+}
+
+function ConversationsCard({conversationsState: {data: conversations, isOffline}, onOpenConversation}: Props) {
+    const styles = useStyles();
+    const {translate} = useLocale();
+    if (!conversations && !isOffline) {
+        return (
+            <View style={styles.skeleton}>
+                <Skeleton>
+                    <SkeletonBlock width='100%' height={64} radius={RADII.card} />
+                </Skeleton>
+            </View>
+        );
+    }
+    if (!conversations?.length) {
+        return (
+            <Card>
+                <Text size={14} color='secondaryText' align='center' style={styles.emptyText}>
+                    {translate(conversations ? 'customers.noConversations' : 'common.offlineBody')}
+                </Text>
+            </Card>
+        );
+    }
+    return (
+        <Card dividerInset={DIVIDER_INSET}>
+            {conversations.map((conversation) => (
+                <ConversationRow
+                    key={conversation.id}
+                    conversation={conversation}
+                    onPress={() => onOpenConversation(conversation.id)}
+                />
+            ))}
+        </Card>
+    );
+}
+
+export function PastConversations(props: Props) {
+    const {translate} = useLocale();
+    return (
+        <>
+            <SectionTitle isAboveCard title={translate('customers.pastConversations')} />
+            <ConversationsCard {...props} />
+        </>
+    );
+}

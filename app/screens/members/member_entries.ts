@@ -1,0 +1,50 @@
+import type {Agent} from '@domain/agent';
+import {getMemberChatId, type MemberChat} from '@domain/member_chat';
+import {matchesSearchQuery} from '@domain/search_text';
+import type {Team} from '@domain/workspace';
+
+export type MemberEntry = {
+    member: Agent;
+    chatId: string;
+    /** The first of the member's teams. */
+    teamName: string | undefined;
+    lastMessage: MemberChat['last_message'] | undefined;
+};
+
+type Sources = {agentId: string; agents: Agent[]; teams: Team[]; chats: MemberChat[]};
+
+function compareEntries(first: MemberEntry, second: MemberEntry): number {
+    return (
+        (second.lastMessage?.created_at ?? 0) - (first.lastMessage?.created_at ?? 0) ||
+        Number(first.member.availability === 'offline') - Number(second.member.availability === 'offline') ||
+        first.member.name.localeCompare(second.member.name)
+    );
+}
+
+/** The active colleagues of `agentId`: latest chat first, then those who are not offline, then by name. */
+export function buildMemberEntries({agentId, agents, teams, chats}: Sources): MemberEntry[] {
+    const chatsById = new Map(chats.map((chat) => [chat.id, chat]));
+    const teamNamesByMemberId = new Map<string, string>();
+    for (const team of teams) {
+        for (const memberId of team.member_ids) {
+            teamNamesByMemberId.set(memberId, teamNamesByMemberId.get(memberId) ?? team.name);
+        }
+    }
+    return agents
+        .filter((member) => member.is_active && member.id !== agentId)
+        .map((member) => {
+            const chatId = getMemberChatId(agentId, member.id);
+            const lastMessage = chatsById.get(chatId)?.last_message;
+            return {member, chatId, teamName: teamNamesByMemberId.get(member.id), lastMessage};
+        })
+        .sort(compareEntries);
+}
+
+export function filterMemberEntries(entries: MemberEntry[], query: string): MemberEntry[] {
+    if (query === '') {
+        return entries;
+    }
+    return entries.filter(({member, teamName}) =>
+        matchesSearchQuery([member.name, teamName, member.extension].join('\n'), query),
+    );
+}
