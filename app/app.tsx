@@ -10,6 +10,7 @@ import {ToastStoreContext} from '@components/toast/toast_store';
 import {RootScreen} from '@navigation/root_screen';
 import type {AppServices} from '@services/app_services';
 import {ServicesContext} from '@services/services_context';
+import {PushRegistrarContext} from '@session/push_registrar';
 import {SessionManagerContext} from '@session/session_context';
 import {PreferencesContext} from '@storage/preferences';
 
@@ -39,7 +40,9 @@ export function App({services}: {services: AppServices}) {
                                     <services.KeyboardProvider>
                                         <KeyboardHeightProvider>
                                             <CrashBoundary>
-                                                <RootScreen />
+                                                <PushRegistrarContext value={startedApp.pushRegistrar}>
+                                                    <RootScreen />
+                                                </PushRegistrarContext>
                                             </CrashBoundary>
                                             <ToastHost />
                                         </KeyboardHeightProvider>

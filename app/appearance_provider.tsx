@@ -1,6 +1,6 @@
 import {StatusBar} from 'expo-status-bar';
 import {useEffect, type ReactNode} from 'react';
-import {I18nManager, StyleSheet, useColorScheme, View} from 'react-native';
+import {Appearance, I18nManager, StyleSheet, useColorScheme, View} from 'react-native';
 
 import {LOCALES} from '@i18n/locale';
 import {LocaleContext} from '@i18n/locale_context';
@@ -22,6 +22,9 @@ export function AppearanceProvider({children}: {children: ReactNode}) {
         I18nManager.allowRTL(locale.direction === 'rtl');
         I18nManager.forceRTL(locale.direction === 'rtl');
     }, [locale]);
+
+    // The keyboard, pickers and the system's dialogs follow this.
+    useEffect(() => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance), [appearance]);
 
     return (
         <ThemeContext value={theme}>

@@ -1,5 +1,6 @@
 import {createToastStore} from '@components/toast/toast_store';
 import type {AppServices} from '@services/app_services';
+import {loadPushRegistrar} from '@session/push_registrar';
 import {loadSessionManager} from '@session/session_manager';
 import {createDeviceStorage} from '@storage/device_storage';
 import {loadPreferences} from '@storage/preferences';
@@ -15,7 +16,8 @@ export async function startApp(services: AppServices) {
         loadSessionManager(services, deviceStorage, showError),
         loadFonts().catch(showError),
     ]);
-    return {toastStore, preferences, sessionManager};
+    const pushRegistrar = await loadPushRegistrar(services, deviceStorage, sessionManager, showError);
+    return {toastStore, preferences, sessionManager, pushRegistrar};
 }
 
 export type StartedApp = Awaited<ReturnType<typeof startApp>>;

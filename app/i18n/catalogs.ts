@@ -7,14 +7,16 @@ import {errors} from './messages/errors';
 import {inbox} from './messages/inbox';
 import {media} from './messages/media';
 import {availability, channel, contentType, language, priority, role, status} from './messages/model';
-import {notifications} from './messages/notifications';
+import {alertKind, notifications} from './messages/notifications';
 import {search} from './messages/search';
-import {settings} from './messages/settings';
+import {accounts, settings} from './messages/settings';
 import {signIn} from './messages/sign_in';
 import {team} from './messages/team';
 import {thread} from './messages/thread';
 
 export const CATALOGS = {
+    accounts,
+    alertKind,
     availability,
     calls,
     channel,

@@ -9,6 +9,8 @@ import {useCurrentAgent} from '@session/session_context';
 import {useTheme} from '@theme/theme_context';
 
 import {AccountTasks} from './account_tasks';
+import {AlertNavigator} from './alerts/alert_navigator';
+import {InAppAlerts} from './alerts/in_app_alerts';
 import {MainTabs} from './main_tabs';
 
 const NAVIGATION_THEMES = {light: DefaultTheme, dark: DarkTheme};
@@ -28,7 +30,9 @@ export function SignedInApp() {
                             <MainTabs />
                         </CallBarHost>
                         <ScreenOverlayHost />
+                        <AlertNavigator />
                     </BottomSheetModalProvider>
+                    <InAppAlerts />
                 </CallScreenHost>
             </NavigationContainer>
         </QueryProvider>

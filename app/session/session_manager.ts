@@ -125,5 +125,5 @@ export async function loadSessionManager(
         store.setState({session: openAccountSession(services, getConnection(activeAccount), activeAccount, onError)});
     }
 
-    return {store, signIn, switchAccount, expireAccount, removeAccount, updateAccount};
+    return {store, getConnection, signIn, switchAccount, expireAccount, removeAccount, updateAccount};
 }

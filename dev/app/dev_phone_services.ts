@@ -4,6 +4,7 @@ import type {AppServices} from '@services/app_services';
 
 import {createEmulatorServices} from './emulator_services';
 import {createFakePhoneLine} from './fake_phone_line';
+import {createFakePush} from './fake_push';
 import {createFakeMediaStore} from './media/fake_media_store';
 
 const phoneServices = createPhoneServices();
@@ -14,4 +15,5 @@ export const services: AppServices = {
     ...createEmulatorServices(securePersistence),
     media: {...phoneServices.media, createMediaStore: createFakeMediaStore},
     loadPhoneLine: createFakePhoneLine().loadPhoneLine,
+    push: createFakePush(phoneServices.network).gateway,
 };

@@ -56,8 +56,8 @@ export async function postPushNotifications(notifications: PushNotification[]): 
     await sendJson('POST', `${STAND_IN_URL}/push`, notifications);
 }
 
-export async function fetchPushNotifications(token: string): Promise<PushNotification[]> {
-    return readJson(await fetchOrThrow(`${STAND_IN_URL}/push/${encodeURIComponent(token)}`));
+export async function fetchPushNotifications(token: string, skippedCount = 0): Promise<PushNotification[]> {
+    return readJson(await fetchOrThrow(`${STAND_IN_URL}/push/${encodeURIComponent(token)}?after=${skippedCount}`));
 }
 
 export async function postChannelDelivery(channel: Channel, message: OutboundMessage): Promise<SendResult> {

@@ -1,0 +1,48 @@
+async function openSettings({pressButton, translate, findText}) {
+    await pressButton(translate('common.settings'));
+    await findText(translate('notifications.title')).waitFor();
+}
+
+export const SCENES = {
+    overview: {
+        async run(preview) {
+            const {capture, page, pressButton, setOffline, translate} = preview;
+            const closeSheet = () => page.mouse.click(200, 120);
+            await openSettings(preview);
+            await page.getByRole('switch', {name: translate('notifications.mentions')}).waitFor();
+            await capture('settings');
+            await pressButton(translate('settings.language'));
+            await capture('settings_language');
+            await closeSheet();
+            await pressButton(translate('settings.appearance'));
+            await capture('settings_appearance');
+            await closeSheet();
+            await setOffline(true);
+            await capture('settings_offline');
+        },
+    },
+    permission: {
+        async run(preview) {
+            await preview.page.evaluate('standIns.push.denyPermission()');
+            await openSettings(preview);
+            await preview.findText(preview.translate('notifications.permissionDenied')).waitFor();
+            await preview.capture('settings_permission_denied');
+        },
+    },
+    unloaded: {
+        async run(preview) {
+            await preview.setOffline(true);
+            await openSettings(preview);
+            await preview.capture('settings_offline_unloaded');
+            await preview.pressButton(preview.translate('settings.signOut'));
+            await preview.capture('settings_sign_out');
+        },
+    },
+    restricted: {
+        login: 'restricted',
+        async run(preview) {
+            await openSettings(preview);
+            await preview.capture('settings_restricted');
+        },
+    },
+};
