@@ -17,3 +17,8 @@ declare module '*.pdf' {
     const assetId: number;
     export default assetId;
 }
+
+declare module '*.png' {
+    const assetId: number;
+    export default assetId;
+}
