@@ -33,7 +33,7 @@ const SPEED_HEIGHT = 22;
 const ICONS = {idle: 'play', paused: 'play', playing: 'pause', failed: 'refresh'} satisfies Record<string, IconName>;
 
 const useStyles = createStylesHook(({colors}) => ({
-    row: {direction: 'ltr', flexDirection: 'row', alignItems: 'center', gap: 6},
+    row: {flexDirection: 'row', alignItems: 'center', gap: 6},
     button: {
         width: BUTTON_SIZE,
         height: BUTTON_SIZE,
@@ -69,7 +69,7 @@ export function VoiceNote(props: Props) {
 
     return (
         <View>
-            <View style={styles.row}>
+            <View style={[styles.row, {direction: 'ltr'}]}>
                 <Touchable
                     aria-label={translate(state === 'playing' || state === 'loading' ? 'media.pause' : 'media.play')}
                     hitSlop={getHitSlop(BUTTON_SIZE)}

@@ -22,7 +22,6 @@ export const WAVEFORM_WIDTH = WAVEFORM_BAR_COUNT * (BAR_WIDTH + BAR_GAP) - BAR_G
 const styles = StyleSheet.create({
     bars: {
         height: MAX_BAR_HEIGHT,
-        direction: 'ltr',
         flexDirection: 'row',
         alignItems: 'center',
         gap: BAR_GAP,
@@ -34,7 +33,7 @@ const styles = StyleSheet.create({
 export function Waveform({levels, color, playedFraction = 0}: Props) {
     const {colors} = useTheme();
     return (
-        <View style={styles.bars}>
+        <View style={[styles.bars, {direction: 'ltr'}]}>
             {levels.map((level, index) => (
                 <View
                     key={index}
