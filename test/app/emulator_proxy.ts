@@ -7,6 +7,7 @@ import {LOOPBACK_HOST, PORTS} from '@dev/addresses';
 export async function startEmulatorProxy() {
     const sockets = new Set();
     let mode = 'open';
+    let blockedPort = null;
 
     function trackSocket(socket) {
         sockets.add(socket);
@@ -15,7 +16,7 @@ export async function startEmulatorProxy() {
 
     function forwardSocket(socket, targetPort) {
         trackSocket(socket);
-        if (mode === 'cut') {
+        if (mode === 'cut' || targetPort === blockedPort) {
             socket.destroy();
         } else if (mode === 'open') {
             const target = trackSocket(connect(targetPort, LOOPBACK_HOST));
@@ -26,6 +27,12 @@ export async function startEmulatorProxy() {
     function setMode(newMode) {
         mode = newMode;
         sockets.forEach((socket) => socket.destroy());
+    }
+
+    /** Refuses one emulator's connections while the others stay reachable. Null lifts the block. */
+    function blockService(name) {
+        blockedPort = PORTS[name] ?? null;
+        sockets.forEach((socket) => socket.localPort === ports[name] && socket.destroy());
     }
 
     const servers = [];
@@ -42,5 +49,5 @@ export async function startEmulatorProxy() {
         servers.forEach((server) => server.close());
     }
 
-    return {ports, setMode, stopProxy};
+    return {ports, setMode, blockService, stopProxy};
 }
