@@ -16,6 +16,8 @@ export type LiveSource<Data> = {
     listen: Listen<Data>;
     /** Selects the bounded part to keep on the device. Without it nothing is stored. */
     selectStoredData?: (data: Data) => Data;
+    /** The document that governs access. If it is denied or deleted when this listener stops, the data is deleted. */
+    parentKey?: CacheKey;
 };
 
 export type LiveState<Data> = {
@@ -35,7 +37,7 @@ export type LiveSubscription = {stop: () => void; restart: () => void};
 
 /** Feeds one Firestore listener into the query cache and onto the device, and resubscribes with back-off. */
 export function startLiveSubscription<Data>(
-    {key, limit, listen, selectStoredData}: LiveSource<Data>,
+    {key, limit, listen, selectStoredData, parentKey}: LiveSource<Data>,
     queryClient: QueryClient,
     storedCache: StoredCache,
 ): LiveSubscription {
@@ -58,6 +60,11 @@ export function startLiveSubscription<Data>(
         if (selectStoredData) {
             storedCache.writeData(key, data === undefined ? undefined : selectStoredData(data));
         }
+    }
+
+    function isParentUnavailable(): boolean {
+        const parentState = parentKey && queryClient.getQueryData<LiveState<unknown>>(parentKey);
+        return parentState?.status === 'denied' || parentState?.data === null;
     }
 
     function markOffline(): void {
@@ -130,7 +137,10 @@ export function startLiveSubscription<Data>(
             stopListening();
             clearTimeout(retryTimer);
             clearOfflineTimer();
-            if (storeTimer !== undefined) {
+            if (isParentUnavailable()) {
+                updateState({data: undefined});
+                storeData();
+            } else if (storeTimer !== undefined) {
                 storeData();
             }
             if (getState().status !== 'connecting') {
