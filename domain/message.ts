@@ -1,4 +1,4 @@
-import type {Attachment, AttachmentType} from './attachment';
+import type {Attachment, AttachmentMetadata, AttachmentType} from './attachment';
 import type {Priority, Status} from './conversation';
 import type {ErrorCode} from './errors';
 
@@ -73,7 +73,12 @@ export type Message = {
 
 const PREVIEW_CHARACTER_COUNT = 160;
 
-export function buildMessagePreview(message: Message): MessagePreview {
+type PreviewSource = Pick<
+    Message,
+    'id' | 'sequence' | 'sender_type' | 'sender_id' | 'kind' | 'body' | 'content' | 'delivery'
+> & {attachments: AttachmentMetadata[]};
+
+export function buildMessagePreview(message: PreviewSource): MessagePreview {
     const [attachment] = message.attachments;
     const singleLineBody = message.body.replace(/\s+/g, ' ').trim();
     return {

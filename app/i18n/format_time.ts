@@ -57,6 +57,11 @@ export function formatDayAndTime(time: number, now: number, locale: Locale): str
     return `${formatDay(time, now, locale)} ${formatClockTime(time)}`;
 }
 
+/** `11 Jan 09:00`, for a record whose meaning must not depend on the day it is read. */
+export function formatDateAndTime(time: number, {language}: Locale): string {
+    return `${formatDate(time, 'dayAndMonth', language)} ${formatClockTime(time)}`;
+}
+
 /** The clock time for today, otherwise the day. */
 export function formatRowTime(time: number, now: number, locale: Locale): string {
     return differenceInCalendarDays(now, time) === 0 ? formatClockTime(time) : formatDay(time, now, locale);

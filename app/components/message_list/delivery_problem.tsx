@@ -1,0 +1,75 @@
+import {StyleSheet, View} from 'react-native';
+
+import type {Locale} from '@i18n/locale';
+import {useLocale} from '@i18n/locale_context';
+import {MIN_TOUCH_TARGET} from '@theme/dimensions';
+
+import {Icon} from '../icon';
+import {Text} from '../text';
+import {Touchable} from '../touchable';
+import {MESSAGE_ACTIONS} from './message_actions';
+import {useMessageContext} from './message_context';
+import {getMessageActions, type ThreadMessage} from './thread_message';
+
+const ACTION_HIT_SLOP = {top: 8, bottom: 8};
+
+const styles = StyleSheet.create({
+    problem: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 6, paddingTop: 2},
+    reason: {flexDirection: 'row', flexShrink: 1, gap: 5, paddingVertical: 4},
+    icon: {paddingTop: 2},
+    reasonText: {flexShrink: 1},
+    actions: {flexDirection: 'row', gap: 6},
+    action: {minWidth: MIN_TOUCH_TARGET, minHeight: 28, alignItems: 'center', justifyContent: 'center'},
+});
+
+function describeProblem({delivery, failure_code: code, failureParams}: ThreadMessage, {translate}: Locale): string {
+    if (delivery === 'unconfirmed') {
+        return translate('thread.unconfirmed');
+    }
+    // The channel's own refusal does not name its limit.
+    if (code === 'attachment_too_large' && failureParams?.limit === undefined) {
+        return translate('thread.tooLargeForChannel');
+    }
+    return translate(`errors.${code ?? 'unknown'}`, failureParams);
+}
+
+/** Why a message did not arrive, and what the agent can do about it. */
+export function DeliveryProblem({message}: {message: ThreadMessage}) {
+    const locale = useLocale();
+    const {translate} = locale;
+    const {onAction} = useMessageContext();
+    const isUnconfirmed = message.delivery === 'unconfirmed';
+    const color = isUnconfirmed ? 'noteText' : 'error';
+    const actions = getMessageActions(message, false).filter((action) => action !== 'copy');
+    return (
+        <View style={styles.problem}>
+            <View style={styles.reason}>
+                <View style={styles.icon}>
+                    <Icon name={isUnconfirmed ? 'help-circle' : 'alert-circle'} size={15} color={color} />
+                </View>
+                <Text size={13} weight='medium' color={color} style={styles.reasonText}>
+                    {describeProblem(message, locale)}
+                </Text>
+            </View>
+            <View style={styles.actions}>
+                {actions.map((action) => (
+                    <Touchable
+                        key={action}
+                        hitSlop={ACTION_HIT_SLOP}
+                        onPress={() => onAction(action, message)}
+                        style={styles.action}
+                    >
+                        <Text size={13} weight='semibold' color={action === 'delete' ? 'secondaryText' : 'link'}>
+                            {translate(MESSAGE_ACTIONS[action].labelKey)}
+                        </Text>
+                    </Touchable>
+                ))}
+            </View>
+            {isUnconfirmed ? (
+                <Text size={12} color='secondaryText' align='end'>
+                    {translate('thread.unconfirmedExplanation')}
+                </Text>
+            ) : null}
+        </View>
+    );
+}
