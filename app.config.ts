@@ -2,7 +2,9 @@ import type {ExpoConfig} from 'expo/config';
 
 import {version} from './package.json';
 
-const BUNDLE_ID = process.env.JAWAB_BUNDLE_ID ?? 'app.jawab.inbox';
+const environment: Record<string, string | undefined> = process.env;
+
+const BUNDLE_ID = environment.JAWAB_BUNDLE_ID ?? 'app.jawab.inbox';
 const PRIMARY_COLOR = '#1c58d9';
 
 const PERMISSION_TEXTS = {
@@ -40,7 +42,7 @@ export function createAppConfig(root: string): ExpoConfig {
         android: {
             package: BUNDLE_ID,
             allowBackup: false,
-            googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+            googleServicesFile: environment.GOOGLE_SERVICES_JSON,
             adaptiveIcon: {foregroundImage: `${root}/assets/adaptive_icon.png`, backgroundColor: PRIMARY_COLOR},
             permissions: ['CAMERA', 'RECORD_AUDIO', 'VIBRATE'],
             blockedPermissions: [

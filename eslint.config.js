@@ -35,7 +35,7 @@ const LITERAL_RESTRICTIONS = [
     {selector: 'JSXText[value=/\\S/]', message: 'Take text from translate().'},
     {
         selector:
-            'JSXAttribute[name.name=/^(accessibilityLabel|accessibilityHint|aria-label|label|placeholder|title)$/] > Literal',
+            'JSXAttribute[name.name=/^(accessibilityLabel|accessibilityHint|aria-label|label|placeholder|title)$/] > Literal[value=/\\S/]',
         message: 'Take text from translate().',
     },
 ];
@@ -55,7 +55,8 @@ module.exports = defineConfig([
     globalIgnores(['**/functions/lib', '**/.expo', '**/android', '**/ios', '.cache', 'dist', 'screenshots']),
     expoConfig,
     {
-        settings: {'import/resolver': {typescript: true}},
+        // Without 'import/ignore', the search for cycles parses every dependency.
+        settings: {'import/resolver': {typescript: true}, 'import/ignore': ['node_modules']},
         rules: {
             curly: 'error',
             eqeqeq: 'error',

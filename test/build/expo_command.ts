@@ -4,10 +4,9 @@ import {promisify} from 'node:util';
 import {EXPO_CLI_PATH, EXPO_ENVIRONMENT} from '@dev/backend/expo';
 
 export async function runExpo(args, projectDirectory) {
-    const {JEST_WORKER_ID, ...environment} = process.env;
     await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...args], {
         cwd: projectDirectory,
-        env: {...environment, ...EXPO_ENVIRONMENT, CI: '1', NODE_ENV: 'production'},
+        env: {...process.env, ...EXPO_ENVIRONMENT, JEST_WORKER_ID: undefined, CI: '1', NODE_ENV: 'production'},
         maxBuffer: Infinity,
     });
 }
