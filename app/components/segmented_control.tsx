@@ -60,6 +60,7 @@ export function SegmentedControl<Value extends string>({segments, selectedValue,
                         {count ? (
                             <Text
                                 size={13}
+                                direction='ltr'
                                 weight='medium'
                                 color={isSelected ? 'link' : 'secondaryText'}
                                 maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
