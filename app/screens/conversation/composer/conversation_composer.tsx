@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 
+import {useIsAttachingFiles} from '@actions/use_draft_attachments';
 import {Composer} from '@components/composer/composer';
 import {InputRow} from '@components/composer/input_row';
 import {ModeRow} from '@components/composer/mode_row';
@@ -47,6 +48,7 @@ export function ConversationComposer({conversation, onTyping}: Props) {
     const isNote = mode === 'note';
     const destination = isNote ? 'internal' : channel;
     const {isValid, ...textStatus} = validateText(content.text, destination);
+    const isAttachingFiles = useIsAttachingFiles(thread);
 
     // Read here and not in the suggestion lists, so that both are loaded before they are first opened.
     const savedReplies = useWorkspaceListState('savedReplies').data;
@@ -126,10 +128,11 @@ export function ConversationComposer({conversation, onTyping}: Props) {
                 triggerKeys={triggerKeys}
                 recordButton={
                     hasContent(content) ? null : (
-                        <VoiceRecordButton destination={destination} onRecorded={sendVoiceNote} />
+                        // The key ends a recording when the mode changes, so that a note never becomes a reply.
+                        <VoiceRecordButton key={mode} destination={destination} onRecorded={sendVoiceNote} />
                     )
                 }
-                canSend={isValid}
+                canSend={isValid && !isAttachingFiles}
                 onSend={sendDraft}
             />
         </Composer>

@@ -1,0 +1,66 @@
+const LONG_REPLY =
+    'Sorry about that, Noura. A replacement ships today, and the courier will collect the broken lamp on the same visit. ';
+
+async function openConversation({findText, page}, contactName) {
+    await findText(contactName).click();
+    await page.getByTestId('composer').waitFor();
+}
+
+function getInput({findField, translate}) {
+    return findField(translate('composer.inputLabel'));
+}
+
+export const SCENES = {
+    reply: {
+        async run(preview) {
+            const {capture, language, pressButton, translate} = preview;
+            await openConversation(preview, 'Noura Al-Salem');
+            await capture('composer_empty');
+            await pressButton(translate('composer.savedReplies'));
+            await capture('composer_saved_replies');
+            await getInput(preview).pressSequentially(language === 'ar' ? 'مر' : 're');
+            await capture('composer_saved_replies_filtered');
+            await getInput(preview).pressSequentially('x');
+            await capture('composer_saved_replies_no_match');
+        },
+    },
+    limits: {
+        async run(preview) {
+            await openConversation(preview, 'Daniel Moreau');
+            await getInput(preview).fill(LONG_REPLY.repeat(8));
+            await preview.capture('composer_near_limit');
+            await getInput(preview).fill(LONG_REPLY.repeat(9));
+            await preview.capture('composer_over_limit');
+            await getInput(preview).fill('Hello {{contact.first_name}}, how can I help?');
+            await preview.capture('composer_unfilled_variable');
+        },
+    },
+    note: {
+        async run(preview) {
+            const {capture, pressButton, pressByRole, translate} = preview;
+            await openConversation(preview, 'Noura Al-Salem');
+            await pressByRole('radio', translate('composer.note'));
+            await capture('composer_note');
+            await pressButton(translate('composer.mention'));
+            await capture('composer_mentions');
+        },
+    },
+    closed: {
+        async run(preview) {
+            const {capture, findField, language, pressButton, translate} = preview;
+            await openConversation(preview, 'Mia Chen');
+            await capture('composer_closed_instagram');
+            await pressButton(translate('common.back'));
+            await openConversation(preview, 'Yusuf Bakr');
+            await capture('composer_closed_whatsapp');
+            await pressButton(translate('composer.chooseTemplate'));
+            await capture('composer_templates');
+            await pressButton(language === 'ar' ? 'Delivery date' : 'Order update');
+            await pressButton(translate('composer.sendTemplate'));
+            await capture('composer_template_invalid');
+            await pressButton(/Yusuf$/);
+            await findField(translate('composer.templateVariable', {variable: '{{2}}'})).fill('48213');
+            await capture('composer_template_filled');
+        },
+    },
+};
