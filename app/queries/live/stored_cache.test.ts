@@ -28,3 +28,15 @@ it('deletes what an earlier role stored', async () => {
 
     expect(await store.getAllKeys()).toEqual([]);
 });
+
+it('ignores what an earlier role writes after the role has changed', async () => {
+    const store = createMemoryKeyValueStore();
+    const storage = createDeviceStorage(store, 'account');
+    const earlierCache = createStoredCache(storage, 'agent');
+    createStoredCache(storage, 'restricted');
+
+    earlierCache.writeData(['inbox'], 'rows');
+    await setImmediate();
+
+    expect(await store.getAllKeys()).toEqual([]);
+});

@@ -10,6 +10,9 @@ const CACHE_PREFIX = 'cache/';
 const MAX_ENTRIES_PER_KIND = 30;
 const RECENT_NAMES_FORMAT = defineFormat(array(string().required()).required());
 
+/** The current role of each account's storage, and the last of its writes, which run one after another. */
+const writeStatesByStorage = new WeakMap<DeviceStorage, {role: Role; lastWrite: Promise<void>}>();
+
 export type StoredCache = ReturnType<typeof createStoredCache>;
 
 /**
@@ -23,10 +26,15 @@ export function createStoredCache(storage: DeviceStorage, role: Role) {
     const getFormat = <Data>(): StorageFormat<Data> => ({version: 1, parse: (data) => data as Data});
     const ignoreFailure = () => undefined;
 
-    // Writes run one after another, because each one rewrites the list of recent names.
-    let lastWrite: Promise<void> = Promise.resolve();
+    const writeState = writeStatesByStorage.get(storage) ?? {role, lastWrite: Promise.resolve()};
+    writeState.role = role;
+    writeStatesByStorage.set(storage, writeState);
+
     function scheduleWrite(write: () => Promise<void>): void {
-        lastWrite = lastWrite.then(write).catch(ignoreFailure);
+        // The listeners of an earlier role store their data as they stop, which is after the new role's purge.
+        if (writeState.role === role) {
+            writeState.lastWrite = writeState.lastWrite.then(write).catch(ignoreFailure);
+        }
     }
 
     async function evictLeastRecent(key: CacheKey): Promise<void> {
