@@ -54,3 +54,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 700}),
     measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 72}),
 }));
+
+// The test renderer has no native view tags, and a sheet warns when its scroll view lacks one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({findNodeHandle: () => 1}));

@@ -1,10 +1,4 @@
-import {
-    CommonActions,
-    NavigationContainerRefContext,
-    StackActions,
-    type NavigationContainerRef,
-    type ParamListBase,
-} from '@react-navigation/native';
+import {NavigationContainerRefContext, type NavigationContainerRef, type ParamListBase} from '@react-navigation/native';
 import {useContext} from 'react';
 
 import type {Alert} from '@domain/notification';
@@ -26,17 +20,12 @@ export function isThreadOpen(navigation: RootNavigation, {kind, subject_id: subj
         : name === 'Conversation' && 'conversationId' in params && params.conversationId === subjectId;
 }
 
-export function openThread(navigation: RootNavigation, alert: Alert): void {
-    if (isThreadOpen(navigation, alert)) {
-        return;
-    }
-    if (alert.kind === 'member_message') {
+export function openThread(navigation: RootNavigation, {kind, subject_id: subjectId}: Alert): void {
+    if (kind === 'member_message') {
         // The stack is replaced, so that Back leads to Members.
-        const routes = [{name: 'Members'}, {name: 'MemberChat', params: {agentId: alert.subject_id}}];
-        navigation.dispatch(CommonActions.navigate('TeamTab', {state: {routes}}));
-        return;
+        const routes = [{name: 'Members'}, {name: 'MemberChat', params: {agentId: subjectId}}];
+        navigation.navigate('TeamTab', {state: {routes}});
+    } else {
+        navigation.navigate('InboxTab', {screen: 'Conversation', params: {conversationId: subjectId}, initial: false});
     }
-    navigation.dispatch(CommonActions.navigate('InboxTab'));
-    // navigate() would reuse the screen of another conversation that is open.
-    navigation.dispatch(StackActions.push('Conversation', {conversationId: alert.subject_id}));
 }
