@@ -29,8 +29,9 @@ export function TextInput({ref, size = 16, direction, style, ...props}: TextInpu
     const inputRef = useRef<TextInputHandle | null | undefined>(null);
     useImperativeHandle(ref, () => ({focus: () => inputRef.current?.focus(), blur: () => inputRef.current?.blur()}));
 
-    const contentDirection = props.value ? (getTextDirection(props.value) ?? 'ltr') : locale.direction;
-    const alignmentDirection = props.multiline ? contentDirection : locale.direction;
+    const letterDirection = getTextDirection(props.value ?? '');
+    const contentDirection = props.value ? (letterDirection ?? 'ltr') : locale.direction;
+    const alignmentDirection = (props.multiline ? letterDirection : null) ?? locale.direction;
     const {lineHeight, ...fontStyle} = getFontStyle(size);
     return (
         <Input
