@@ -55,7 +55,7 @@ export function Composer({isNote, isScreenFocused, modeRow, previews, suggestion
             >
                 {modeRow}
                 {previews ? (
-                    <ScrollView keyboardShouldPersistTaps='always' style={styles.previews}>
+                    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='always' style={styles.previews}>
                         {previews}
                     </ScrollView>
                 ) : null}

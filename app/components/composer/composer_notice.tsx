@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Icon, type IconName} from '../icon';
 import {Text} from '../text';
@@ -7,6 +7,7 @@ import {Text} from '../text';
 type Props = {icon: IconName; message: string; children?: ReactNode};
 
 const styles = StyleSheet.create({
+    scrollView: {flexGrow: 0},
     notice: {gap: 10, paddingHorizontal: 12, paddingTop: 2, paddingBottom: 12},
     row: {flexDirection: 'row', gap: 10, paddingHorizontal: 4},
     message: {flex: 1},
@@ -15,7 +16,12 @@ const styles = StyleSheet.create({
 /** Replaces the input row when nothing can be written. */
 export function ComposerNotice({icon, message, children}: Props) {
     return (
-        <View style={styles.notice}>
+        <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps='handled'
+            style={styles.scrollView}
+            contentContainerStyle={styles.notice}
+        >
             <View style={styles.row}>
                 <Icon name={icon} size={20} />
                 <Text size={14} style={styles.message}>
@@ -23,6 +29,6 @@ export function ComposerNotice({icon, message, children}: Props) {
                 </Text>
             </View>
             {children}
-        </View>
+        </ScrollView>
     );
 }

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {PixelRatio, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {useLocale} from '@i18n/locale_context';
 import {RADII} from '@theme/dimensions';
@@ -22,10 +23,12 @@ type Props = {
 
 const FONT_SIZE = 16;
 const MAX_LINE_COUNT = 5;
+/** With large text, five lines would not fit between the header and the keyboard. */
+const MAX_SCREEN_HEIGHT_RATIO = 0.21;
 const FIELD_HEIGHT = 40;
 const BORDER_WIDTH = 1;
 const LINE_HEIGHT = getFontStyle(FONT_SIZE).lineHeight;
-const VERTICAL_MARGIN = (FIELD_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH;
+const VERTICAL_PADDING = (FIELD_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH;
 const SEND_BUTTON_SIZE = 36;
 
 const useStyles = createStylesHook(({colors}) => ({
@@ -44,8 +47,8 @@ const useStyles = createStylesHook(({colors}) => ({
     input: {
         flex: 1,
         minWidth: 0,
-        paddingTop: VERTICAL_MARGIN,
-        paddingBottom: VERTICAL_MARGIN,
+        paddingTop: VERTICAL_PADDING,
+        paddingBottom: VERTICAL_PADDING,
         marginStart: 14,
         marginEnd: 6,
     },
@@ -55,7 +58,10 @@ const useStyles = createStylesHook(({colors}) => ({
 export function InputRow({inputProps, canSend, onSend, leadingButton, triggerKeys, recordButton}: Props) {
     const styles = useStyles();
     const {translate} = useLocale();
-    const maxHeight = MAX_LINE_COUNT * LINE_HEIGHT * PixelRatio.getFontScale() + 2 * VERTICAL_MARGIN;
+    const maxHeight = Math.min(
+        MAX_LINE_COUNT * LINE_HEIGHT * PixelRatio.getFontScale() + 2 * VERTICAL_PADDING,
+        MAX_SCREEN_HEIGHT_RATIO * useSafeAreaFrame().height,
+    );
     return (
         <View style={styles.row}>
             {leadingButton ? <View style={styles.button}>{leadingButton}</View> : null}

@@ -1,8 +1,13 @@
+import {createLogin, PASSWORD} from '../../factories/login';
+import {createConversation, createWorkspace, updateDocument} from '../../factories/workspace';
+
+const LONG_PRESS_MS = 900;
+const ALMOST_ONE_DAY_MS = 23.5 * 60 * 60 * 1000;
 const LONG_REPLY =
     'Sorry about that, Noura. A replacement ships today, and the courier will collect the broken lamp on the same visit. ';
 
-async function openConversation({findText, page}, contactName) {
-    await findText(contactName).click();
+async function openConversation({page, pressButton}, name) {
+    await pressButton(name);
     await page.getByTestId('composer').waitFor();
 }
 
@@ -43,6 +48,52 @@ export const SCENES = {
             await capture('composer_note');
             await pressButton(translate('composer.mention'));
             await capture('composer_mentions');
+        },
+    },
+    previews: {
+        async run(preview) {
+            const {capture, findText, page, pressButton, translate} = preview;
+            await openConversation(preview, 'Noura Al-Salem');
+            await findText('It arrived like this').click({delay: LONG_PRESS_MS});
+            await pressButton(new RegExp(`^\\W*${translate('thread.quote')}$`));
+            await capture('composer_quote');
+            await pressButton(translate('media.attach'));
+            await pressButton(translate('media.library'));
+            await page.getByTestId('composer').locator('img').first().waitFor();
+            await getInput(preview).fill(LONG_REPLY.repeat(2));
+            await capture('composer_full');
+        },
+    },
+    member: {
+        async run(preview) {
+            await preview.openTab('team');
+            await openConversation(preview, 'Omar Farouk');
+            await getInput(preview).focus();
+            await preview.capture('composer_member');
+        },
+    },
+    emptyLists: {
+        login: null,
+        async run(preview) {
+            const {capture, language, pressButton, signIn, translate} = preview;
+            const workspace = await createWorkspace();
+            const {agent, address} = workspace;
+            const conversation = await createConversation(workspace, {
+                assignee_agent_id: agent.id,
+                last_inbound_at: Date.now() - ALMOST_ONE_DAY_MS,
+            });
+            await updateDocument(workspace, 'agents', agent.id, {language});
+            await createLogin(agent);
+            await signIn({address, email: agent.email, password: PASSWORD});
+            await openConversation(preview, conversation.contact_name);
+            await pressButton(translate('composer.savedReplies'));
+            await capture('composer_no_saved_replies');
+            await getInput(preview).fill(LONG_REPLY);
+            await updateDocument(workspace, 'conversations', conversation.id, {last_inbound_at: 0});
+            await preview.findText(translate('composer.draftKept')).waitFor();
+            await capture('composer_closed_with_draft');
+            await pressButton(translate('composer.chooseTemplate'));
+            await capture('composer_no_templates');
         },
     },
     closed: {

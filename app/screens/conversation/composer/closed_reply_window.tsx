@@ -1,13 +1,13 @@
-import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {View} from 'react-native';
 
 import {Button} from '@components/button';
 import {ComposerNotice} from '@components/composer/composer_notice';
 import {Text} from '@components/text';
+import {useShowError} from '@components/toast/toast_store';
+import type {TemplateSelection} from '@domain/callables';
 import type {Conversation} from '@domain/conversation';
 import {useLocale} from '@i18n/locale_context';
-import type {OutgoingContent} from '@outbox/outbox_message';
 import {useOutbox} from '@outbox/use_outbox';
 import {EMPTY_REPLY} from '@screens/shared/composer/draft_messages';
 import {TemplateSheet} from '@screens/shared/templates/template_sheet';
@@ -25,12 +25,22 @@ export function ClosedReplyWindow({conversation, draftText, onWriteNote}: Props)
     const styles = useStyles();
     const {translate} = useLocale();
     const outbox = useOutbox();
+    const showError = useShowError();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const {mutate: enqueueTemplate, isPending} = useMutation({
-        mutationFn: (content: OutgoingContent) =>
-            outbox.enqueueMessages({type: 'conversation', id: conversation.id}, [content]),
-        onSuccess: () => setIsSheetOpen(false),
-    });
+    const isSendingRef = useRef(false);
+
+    function sendTemplate(template: TemplateSelection, body: string): void {
+        if (isSendingRef.current) {
+            return;
+        }
+        isSendingRef.current = true;
+        void outbox
+            .enqueueMessages({type: 'conversation', id: conversation.id}, [{...EMPTY_REPLY, template, body}])
+            .then(() => setIsSheetOpen(false), showError)
+            .finally(() => {
+                isSendingRef.current = false;
+            });
+    }
 
     const hasTemplates = conversation.channel === 'whatsapp';
     const message = hasTemplates
@@ -59,9 +69,8 @@ export function ClosedReplyWindow({conversation, draftText, onWriteNote}: Props)
                         isOpen={isSheetOpen}
                         contactName={conversation.contact_name}
                         channelId={conversation.channel_id}
-                        isSending={isPending}
                         onClose={() => setIsSheetOpen(false)}
-                        onSend={(template, body) => enqueueTemplate({...EMPTY_REPLY, template, body})}
+                        onSend={sendTemplate}
                     />
                 </>
             ) : (

@@ -11,6 +11,7 @@ import {
 import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {buildLocalFile} from '@test/factories/local_file';
 import {getChannelDeliveries} from '@test/factories/stand_in';
+import {appendMessages} from '@test/factories/thread';
 import {createConversation, createDocument, createWorkspace, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
 
@@ -73,6 +74,36 @@ describe('sending', () => {
         expect(await screen.findByText('2001/2000')).toBeOnTheScreen();
         expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
         expect(await findComposerInput()).toHaveDisplayValue('a'.repeat(2001));
+    });
+});
+
+describe('quotes', () => {
+    async function quoteCustomerMessage() {
+        const {workspace, conversation} = await launchInNewWorkspace();
+        const [message] = await appendMessages(workspace, conversation, [{body: 'Is it in stock?'}]);
+        fireEvent(await screen.findByLabelText(/^Noura Al-Salem, Is it in stock/), 'longPress');
+        await pressButton(/Quote$/);
+        await screen.findByText('Replying to Noura Al-Salem');
+        return {workspace, conversation, message};
+    }
+
+    it('sends the quote with the reply', async () => {
+        const {workspace, conversation, message} = await quoteCustomerMessage();
+
+        await sendText('Yes');
+
+        const [, reply] = await waitForMessages(workspace, conversation, 2);
+        expect(reply.quote.message_id).toBe(message.id);
+    });
+
+    it('sends no quote once it is removed', async () => {
+        const {workspace, conversation} = await quoteCustomerMessage();
+
+        await pressButton('Remove quote');
+        await sendText('Yes');
+
+        const [, reply] = await waitForMessages(workspace, conversation, 2);
+        expect(reply.quote).toBeNull();
     });
 });
 

@@ -28,7 +28,7 @@ import {getModeHint, getPlaceholder} from './composer_wording';
 import {DraftQuote} from './draft_quote';
 import {MentionSuggestions} from './mention_suggestions';
 import {SavedReplySuggestions} from './saved_reply_suggestions';
-import {useSuggestionInput} from './use_suggestion_input';
+import {useComposerInput} from './use_composer_input';
 
 type Props = {conversation: Conversation; onTyping: () => void};
 
@@ -56,9 +56,10 @@ export function ConversationComposer({conversation, onTyping}: Props) {
     const mentionableAgents = useMemo(() => getMentionableAgents(agents, agentId), [agents, agentId]);
 
     const {sendDraft, sendVoiceNote} = useSendDraft({thread, mode, destination, mentionableAgents});
-    const {inputProps, token, toggleTrigger, insertSuggestion} = useSuggestionInput({
+    const {inputProps, token, toggleTrigger, insertSuggestion} = useComposerInput({
         text: content.text,
         mode,
+        quotedMessageId: content.quote?.message_id,
         onChangeText: (text) => {
             drafts.updateContent(thread, mode, {text});
             onTyping();

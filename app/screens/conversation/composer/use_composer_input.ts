@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import type {Trigger} from '@components/composer/trigger_key';
 import type {TextInputHandle, TextInputProps} from '@components/text_input';
@@ -6,13 +6,18 @@ import type {MessageKind} from '@domain/message';
 
 import {findSuggestionToken, insertTrigger, removeToken, replaceToken, type TextEdit} from './suggestion_token';
 
-type Options = {text: string; mode: MessageKind; onChangeText: (text: string) => void};
+type Options = {
+    text: string;
+    mode: MessageKind;
+    quotedMessageId: string | undefined;
+    onChangeText: (text: string) => void;
+};
 
 /** `isRequested`: the app has moved the cursor, and the input has yet to report it. */
 type Cursor = {mode: MessageKind; index: number; isRequested: boolean};
 
 /** Follows the input's cursor, to find the token that is being typed and to edit the text at that position. */
-export function useSuggestionInput({text, mode, onChangeText}: Options) {
+export function useComposerInput({text, mode, quotedMessageId, onChangeText}: Options) {
     const inputRef = useRef<TextInputHandle>(null);
     const [isEditing, setIsEditing] = useState(false);
     const [lastCursor, setCursor] = useState<Cursor | null>(null);
@@ -21,6 +26,15 @@ export function useSuggestionInput({text, mode, onChangeText}: Options) {
 
     const typedToken = isEditing ? findSuggestionToken(text, cursorIndex) : null;
     const token = typedToken?.trigger === '@' && mode !== 'note' ? null : typedToken;
+
+    // Quoting a message opens the keyboard; a quote in a restored draft does not.
+    const lastQuotedIdRef = useRef(quotedMessageId);
+    useEffect(() => {
+        if (quotedMessageId !== undefined && quotedMessageId !== lastQuotedIdRef.current) {
+            inputRef.current?.focus();
+        }
+        lastQuotedIdRef.current = quotedMessageId;
+    }, [quotedMessageId]);
 
     function applyEdit(edit: TextEdit): void {
         onChangeText(edit.text);
