@@ -126,7 +126,7 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
                 // The inset below makes the content grow with the keyboard.
                 onContentSizeChange={() => setVisibleHeight(maxHeight - keyboardHeight.get())}
             >
-                <KeyboardInset background='surface'>
+                <KeyboardInset background='transparent'>
                     <View
                         ref={contentRef}
                         collapsable={false}
