@@ -4,6 +4,8 @@ import {StyleSheet} from 'react-native';
 
 import type {VideoPlayerProps} from '@services/media';
 
+const styles = StyleSheet.create({video: {width: '100%', height: '100%'}});
+
 export function VideoPlayer({uri, onReady, onError}: VideoPlayerProps) {
     const player = useVideoPlayer(uri, (createdPlayer) => createdPlayer.play());
 
@@ -15,5 +17,5 @@ export function VideoPlayer({uri, onReady, onError}: VideoPlayerProps) {
         }
     });
 
-    return <VideoView player={player} style={StyleSheet.absoluteFill} contentFit='contain' nativeControls={true} />;
+    return <VideoView player={player} style={styles.video} contentFit='contain' nativeControls={true} />;
 }

@@ -37,7 +37,7 @@ const ICONS_BY_MIME_PATTERN: [RegExp, IconName][] = [
 ];
 
 const useStyles = createStylesHook(({colors}) => ({
-    card: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 10},
+    card: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6, paddingEnd: 4},
     tile: {
         width: 40,
         height: 40,

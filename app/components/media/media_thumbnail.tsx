@@ -30,7 +30,7 @@ const STICKER_SIZE = {width: 128, height: 128};
 
 const useStyles = createStylesHook(({colors}) => ({
     frame: {alignItems: 'center', justifyContent: 'center', gap: 6, padding: 12, overflow: 'hidden'},
-    placeholder: {backgroundColor: colors.fill},
+    placeholder: {backgroundColor: colors.divider},
     disc: {
         width: 48,
         height: 48,

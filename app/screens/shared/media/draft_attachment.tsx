@@ -39,7 +39,7 @@ const useStyles = createStylesHook(({colors}) => ({
         minHeight: PREVIEW_SIZE,
         justifyContent: 'center',
         paddingStart: 12,
-        paddingEnd: 20,
+        paddingEnd: 16,
         borderRadius: RADII.field,
         borderWidth: 1,
         borderColor: colors.divider,

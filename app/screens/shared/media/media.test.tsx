@@ -1,0 +1,182 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+
+import {getMediaUrl, setMediaBehavior} from '@dev/stand_in/client';
+import {MAX_ATTACHMENT_BYTES} from '@domain/limits';
+import {launchSignedIn, pressButton} from '@test/app/user_actions';
+import {createAttachmentThread} from '@test/factories/attachment_thread';
+import {buildLocalFile} from '@test/factories/local_file';
+import {getChannelDeliveries} from '@test/factories/stand_in';
+import {getMessages} from '@test/factories/workspace';
+import {waitUntil} from '@test/wait_until';
+
+const PDF = {type: 'file', mime: 'application/pdf', file_name: 'فاتورة.pdf'};
+
+async function openThread(files = []) {
+    const {workspace, conversation} = await createAttachmentThread(files);
+    const device = await launchSignedIn(workspace, workspace.agent);
+    fireEvent.press(await screen.findByText(conversation.contact_name));
+    await screen.findByRole('button', {name: 'Attach'});
+    return {workspace, conversation, media: device.services.media};
+}
+
+async function pickFrom(media, sourceLabel, result) {
+    media.pickResults.push(result);
+    await pressButton('Attach');
+    await pressButton(sourceLabel);
+}
+
+function waitForDeliveries(workspace, expectedCount) {
+    return waitUntil(async () => {
+        const deliveries = await getChannelDeliveries(workspace);
+        expect(deliveries).toHaveLength(expectedCount);
+        return deliveries;
+    });
+}
+
+function getHoldHandlers() {
+    return getByGestureTestId('media.record.hold').handlers;
+}
+
+async function holdRecordButton(media) {
+    media.recorder.extraSeconds = 12;
+    act(() => getHoldHandlers().onStart());
+    await screen.findByText(/^0:1\d \/ 5:00$/);
+}
+
+describe('attaching', () => {
+    it('sends all of four picked photos, in order', async () => {
+        const {workspace, conversation, media} = await openThread();
+        const files = ['a', 'b', 'c', 'd'].map((name) => buildLocalFile({file_name: `${name}.jpg`}));
+        await pickFrom(media, 'Library', {outcome: 'picked', files});
+        await screen.findByRole('button', {name: 'Remove d.jpg'});
+
+        await pressButton('Send');
+
+        await waitForDeliveries(workspace, 4);
+        const messages = await getMessages(workspace, conversation.id);
+        expect(messages.flatMap((message) => message.attachment_ids)).toEqual(files.map(({id}) => id));
+    });
+
+    it('names the reason for each refused file and attaches the rest', async () => {
+        const {media} = await openThread();
+        const files = [
+            buildLocalFile({...PDF, size_bytes: MAX_ATTACHMENT_BYTES + 1, uri: ''}),
+            buildLocalFile({...PDF, size_bytes: 0}),
+            buildLocalFile({...PDF, mime: 'application/zip'}),
+            buildLocalFile({...PDF, file_name: 'Quote.pdf'}),
+        ];
+
+        await pickFrom(media, 'Files', {outcome: 'picked', files});
+
+        expect(await screen.findByText('This file is over the 25 MB limit')).toBeOnTheScreen();
+        expect(screen.getByText('This file is empty')).toBeOnTheScreen();
+        expect(screen.getByText("This channel doesn't accept this type of file")).toBeOnTheScreen();
+        expect(screen.getAllByLabelText(/^Remove /, {includeHiddenElements: true})).toHaveLength(1);
+    });
+
+    it('deletes the saved file of a removed preview', async () => {
+        const {media} = await openThread();
+        const deleteFile = jest.spyOn(media.queuedFiles, 'deleteFile');
+        const file = buildLocalFile();
+        await pickFrom(media, 'Library', {outcome: 'picked', files: [file]});
+
+        await pressButton('Remove lamp.jpg');
+
+        await waitFor(() => expect(screen.queryByRole('button', {name: 'lamp.jpg'})).not.toBeOnTheScreen());
+        expect(deleteFile).toHaveBeenCalledWith(expect.any(String), file.id);
+    });
+
+    it('shows no upload progress on a message whose upload has failed', async () => {
+        const {workspace, media} = await openThread();
+        await setMediaBehavior(workspace.workspaceId, {delay_ms: 1000, is_failing: true});
+        await pickFrom(media, 'Files', {outcome: 'picked', files: [buildLocalFile(PDF)]});
+        await pressButton('Send');
+        await screen.findByText(/^Uploading \d+%$/);
+
+        await screen.findByText('Upload failed');
+
+        expect(screen.queryByText(/^Uploading/)).not.toBeOnTheScreen();
+    });
+
+    it('links to the system settings when the camera is denied', async () => {
+        const {media} = await openThread();
+        const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+        await pickFrom(media, 'Camera', {outcome: 'permission_denied'});
+
+        await pressButton('Open settings');
+
+        expect(openSettings).toHaveBeenCalled();
+    });
+});
+
+describe('recording', () => {
+    it('sends the voice note when the finger lifts', async () => {
+        const {workspace, conversation, media} = await openThread();
+        await holdRecordButton(media);
+
+        act(() => getHoldHandlers().onEnd({translationY: 0}, true));
+
+        await waitForDeliveries(workspace, 1);
+        expect(await getMessages(workspace, conversation.id)).toMatchObject([{attachments: [{mime: 'audio/mp4'}]}]);
+    });
+
+    it('discards the voice note when the finger has slid up', async () => {
+        const {media} = await openThread();
+        await holdRecordButton(media);
+
+        act(() => getHoldHandlers().onEnd({translationY: -100}, true));
+
+        expect(media.recorder.recordings).toEqual([{state: 'discarded'}]);
+    });
+
+    it('records without holding for a screen reader', async () => {
+        const {workspace, media} = await openThread();
+        media.recorder.extraSeconds = 12;
+        fireEvent(screen.getByRole('button', {name: 'Record a voice note'}), 'accessibilityTap');
+
+        await pressButton('Send voice note');
+
+        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{channel: 'whatsapp'}]);
+    });
+
+    it('explains a denied microphone', async () => {
+        const {media} = await openThread();
+        media.recorder.permission = false;
+
+        act(() => getHoldHandlers().onStart());
+
+        expect(await screen.findByText('Allow microphone access')).toBeOnTheScreen();
+    });
+});
+
+describe('a received attachment', () => {
+    it('is offered to other apps when it is a file', async () => {
+        const {workspace, conversation, media} = await openThread([{metadata: PDF}]);
+        const [{attachments}] = await getMessages(workspace, conversation.id);
+
+        fireEvent.press(await screen.findByText(PDF.file_name));
+
+        const expectedFile = {attachment: attachments[0], uri: getMediaUrl(attachments[0].storage_key)};
+        await waitFor(() => expect(media.sharedFiles).toEqual([expectedFile]));
+    });
+
+    it('plays in the viewer when it is a video', async () => {
+        await openThread([{metadata: {type: 'video', mime: 'video/mp4', duration_s: 6}}]);
+
+        await pressButton('Video · 0:06');
+
+        expect(await screen.findByTestId('fake_video_player')).toBeOnTheScreen();
+    });
+
+    it('stops playing when the user leaves the conversation', async () => {
+        const {media} = await openThread([{metadata: {type: 'audio', mime: 'audio/wav', duration_s: 24}}]);
+        await pressButton('Play voice note');
+        await waitFor(() => expect(media.audioPlayers).toHaveLength(1));
+
+        await pressButton('Back');
+
+        await waitFor(() => expect(media.audioPlayers[0].isReleased).toBe(true));
+    });
+});
