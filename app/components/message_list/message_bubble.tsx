@@ -36,8 +36,6 @@ const useStyles = createStylesHook(({colors}) => ({
     belowSection: {paddingTop: 0},
     attachments: {gap: 2},
     card: {paddingHorizontal: 8, paddingVertical: 2},
-    // Takes the width of the picture above it, instead of widening the bubble.
-    caption: {width: 0, minWidth: '100%'},
     stampOverMedia: {position: 'absolute', end: 6, bottom: 6},
     stampBelowCard: {marginTop: -6, paddingHorizontal: 12, paddingBottom: 6},
     summary: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
@@ -95,7 +93,7 @@ export function MessageBubble({message, isFirstInGroup, isLastInGroup}: Omit<Mes
         >
             {hasControls ? <View {...accessibilityProps} style={styles.summary} /> : null}
             {hasTopSection ? (
-                <View style={[styles.section, isPicture && styles.caption, !hasAttachments && styles.aboveSection]}>
+                <View style={[styles.section, !hasAttachments && styles.aboveSection]}>
                     {hasHeading ? (
                         <MessageHeading authorName={getAuthor(message, directory, locale).name} isNote={isNote} />
                     ) : null}
@@ -119,12 +117,7 @@ export function MessageBubble({message, isFirstInGroup, isLastInGroup}: Omit<Mes
                 </View>
             ) : null}
             {hasBottomSection ? (
-                <View
-                    style={[
-                        styles.section,
-                        isPicture ? styles.caption : (hasTopSection || hasAttachments) && styles.belowSection,
-                    ]}
-                >
+                <View style={[styles.section, (hasAttachments ? !isPicture : hasTopSection) && styles.belowSection]}>
                     {content ? <MessageContent content={content} /> : null}
                     {segments.length > 0 ? (
                         <MessageText message={message} segments={segments} />

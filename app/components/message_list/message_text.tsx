@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     link: {textDecorationLine: 'underline'},
     tuckedStamp: {position: 'absolute', end: 0, bottom: -1},
     wrappingRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'flex-end'},
-    wrappingText: {flexGrow: 1, flexShrink: 1},
+    wrappingText: {flexShrink: 1},
 });
 
 function Segment({message, segment, direction}: SegmentProps) {

@@ -69,7 +69,7 @@ export const SCENES = {
             QUESTION,
             {body: 'أريد iPhone 15 اليوم، ورقمي +966 50 000 0001 للتواصل'},
             {body: 'Thanks!'},
-            buildReply(colleague, 'Track it at darhome.example/track?id=48213 or write to care@darhome.com'),
+            buildReply(colleague, 'Track it at https://darhome.example/48213 or write to care@example.com'),
             buildReply(agent, 'Of course. A new one ships today.', {quote: QUOTE, reaction: '❤️'}),
             buildReply(agent, 'نعتذر عن ذلك يا نورة. سنشحن لك البديل اليوم، ويصلك خلال يومين.', {delivery: 'sent'}),
             buildReply(colleague, '@Omar Farouk نستبدله لها دون رسوم.', {
