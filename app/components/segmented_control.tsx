@@ -42,6 +42,7 @@ export function SegmentedControl<Value extends string>({segments, selectedValue,
                     <Touchable
                         key={value}
                         role='radio'
+                        aria-label={count ? `${label}, ${count}` : label}
                         aria-checked={isSelected}
                         hitSlop={HIT_SLOP}
                         onPress={() => onSelect(value)}
