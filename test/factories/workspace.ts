@@ -73,6 +73,19 @@ export async function createConversation(workspace, overrides = {}) {
     return createDocument(workspace, 'conversations', conversation);
 }
 
+/** Creates a conversation, without a contact, for each item of `overridesList`, in one batch. */
+export async function createConversations(workspace, overridesList) {
+    const conversations = overridesList.map((overrides) =>
+        buildConversation({workspace_id: workspace.workspaceId, ...overrides}),
+    );
+    const batch = workspace.firestore.batch();
+    for (const conversation of conversations) {
+        batch.set(getCollection(workspace, 'conversations').doc(conversation.id), conversation);
+    }
+    await batch.commit();
+    return conversations;
+}
+
 export async function getMessages(workspace, conversationId) {
     const {docs} = await getMessagesCollection(workspace, conversationId).orderBy('sequence').get();
     return docs.map((snapshot) => snapshot.data());

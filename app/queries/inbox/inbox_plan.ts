@@ -20,7 +20,7 @@ export type InboxPlan = {
 const SORT_ORDERS = {latest: ['last_message_at', 'desc'], waiting: ['waiting_sort_key', 'asc']} as const;
 
 // https://firebase.google.com/docs/firestore/query-data/queries#query_limitations
-const MAX_DISJUNCTION_COUNT = 30;
+// Filters, sort orders and parent paths, over all disjunctions. It is stricter than the limit of 30 disjunctions.
 const MAX_COMPONENT_COUNT = 100;
 /** The sort field, the implicit sort by document id, and the parent path. */
 const FIXED_COMPONENT_COUNT = 3;
@@ -33,7 +33,6 @@ function fitsOneQuery(conditions: Condition[]): boolean {
     const disjunctionCount = conditions.reduce((product, {values}) => product * values.length, 1);
     return (
         conditions.filter(isArrayCondition).length <= 1 &&
-        disjunctionCount <= MAX_DISJUNCTION_COUNT &&
         disjunctionCount * (conditions.length + FIXED_COMPONENT_COUNT) <= MAX_COMPONENT_COUNT
     );
 }

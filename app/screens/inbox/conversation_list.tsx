@@ -43,6 +43,14 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
         }
     }, [rowCount, endReachedAtRowCount, loadMore]);
 
+    const handleRowAction = useCallback(
+        (action: RowAction, conversation: Conversation) => {
+            setSwipedRowId(null);
+            onRowAction(action, conversation);
+        },
+        [onRowAction],
+    );
+
     const renderRow = useCallback(
         ({item}: ListRenderItemInfo<Conversation>) => (
             <ConversationRow
@@ -50,10 +58,10 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
                 currentAgent={currentAgent}
                 isSwiped={item.id === swipedRowId}
                 onSwipedRowChange={setSwipedRowId}
-                onAction={onRowAction}
+                onAction={handleRowAction}
             />
         ),
-        [getRowSources, currentAgent, swipedRowId, onRowAction],
+        [getRowSources, currentAgent, swipedRowId, handleRowAction],
     );
 
     return (

@@ -16,18 +16,19 @@ type Props = {list: InboxList; isStatusShown: boolean; emptyState: ReactNode};
 export function InboxBody({list, isStatusShown, emptyState}: Props) {
     const {runRowAction, sheet, closeSheet} = useRowActions();
     const refresh = useRefreshInbox();
-    const {conversations, hasMore, isOffline, isDenied} = list;
+    const {conversations, hasMore, loadedLimit, isOffline, isDenied} = list;
 
     function renderContent(): ReactNode {
         if (isDenied) {
             return <ErrorState error={null} onRetry={() => refresh.mutate()} />;
         }
-        if (conversations === undefined) {
+        const isEmpty = conversations?.length === 0 && !hasMore;
+        // An empty list that is not live says nothing about what has arrived since.
+        if (conversations === undefined || (isEmpty && (isOffline || loadedLimit === undefined))) {
             return isOffline ? <OfflineState /> : <ListSkeleton avatarSize={ROW_AVATAR_SIZE} />;
         }
-        if (conversations.length === 0 && !hasMore) {
-            // A stored list that was empty says nothing about what has arrived since.
-            return isOffline ? <OfflineState /> : emptyState;
+        if (isEmpty) {
+            return emptyState;
         }
         return (
             <>

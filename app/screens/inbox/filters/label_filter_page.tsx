@@ -1,12 +1,23 @@
 import {ColorDot} from '@components/color_dot';
 import {OptionRow} from '@components/option_row';
+import {useLocale} from '@i18n/locale_context';
 import {useWorkspaceList} from '@queries/workspace_lists';
 
 import {toggleValue} from './active_filters';
 import type {FilterPageProps} from './filter_page_props';
 
 export function LabelFilterPage({view: {filters}, onChangeFilters}: FilterPageProps) {
+    const {translate} = useLocale();
     const labels = [...useWorkspaceList('labels')].sort((first, second) => first.title.localeCompare(second.title));
+    if (labels.length === 0) {
+        return (
+            <OptionRow
+                icon='tag-outline'
+                label={translate('inbox.noLabels')}
+                description={translate('inbox.noLabelsDescription')}
+            />
+        );
+    }
     return labels.map(({id, title, color}) => (
         <OptionRow
             key={id}

@@ -58,7 +58,6 @@ export function MainFilterPage({view, onChangeFilters, onOpenPage}: Props) {
                     icon='tag-outline'
                     label={translate('inbox.label')}
                     value={joinDetails(labelTitles, locale) || translate('inbox.anyLabel')}
-                    isDisabled={labels.length === 0}
                     onPress={() => onOpenPage('label')}
                 />
                 <Divider inset={DIVIDER_INSET} />

@@ -52,7 +52,7 @@ export const ConversationRow = memo(function ConversationRow(props: Props) {
                     }))}
                     onAccessibilityAction={handleAccessibilityAction}
                     onPress={() => onAction('open', conversation)}
-                    onLongPress={() => onAction('menu', conversation)}
+                    onLongPress={isSwiped ? undefined : () => onAction('menu', conversation)}
                 >
                     <RowBody conversation={conversation} content={content} />
                 </Touchable>

@@ -52,13 +52,6 @@ export function SwipeableRow({rowId, actions, isSwiped, onSwipedRowChange, onAct
         return isSwiped ? () => offset.set(withTiming(0, TIMING)) : undefined;
     }, [offset, isSwiped]);
 
-    function runAction(action: SwipeAction | undefined): void {
-        onSwipedRowChange(null);
-        if (action) {
-            onAction(action);
-        }
-    }
-
     const gesture = Gesture.Pan()
         .withTestId(`inbox.swipe.${rowId}`)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
@@ -82,8 +75,9 @@ export function SwipeableRow({rowId, actions, isSwiped, onSwipedRowChange, onAct
             const isFull = isFullSwipe(releasedOffset, extents);
             const restingOffset = isFull ? 0 : getRestingOffset(releasedOffset, directionSign * velocityX, extents);
             offset.set(withTiming(restingOffset, TIMING));
-            if (isFull) {
-                scheduleOnRN(runAction, actions[releasedOffset > 0 ? 'start' : 'end'][0]);
+            const outermostAction = actions[releasedOffset > 0 ? 'start' : 'end'][0];
+            if (isFull && outermostAction) {
+                scheduleOnRN(onAction, outermostAction);
             } else if (restingOffset === 0) {
                 scheduleOnRN(onSwipedRowChange, null);
             }
@@ -96,8 +90,8 @@ export function SwipeableRow({rowId, actions, isSwiped, onSwipedRowChange, onAct
             <View style={styles.row}>
                 {isSwiped ? (
                     <>
-                        <SwipeButtons edge='start' actions={actions.start} offset={offset} onAction={runAction} />
-                        <SwipeButtons edge='end' actions={actions.end} offset={offset} onAction={runAction} />
+                        <SwipeButtons edge='start' actions={actions.start} offset={offset} onAction={onAction} />
+                        <SwipeButtons edge='end' actions={actions.end} offset={offset} onAction={onAction} />
                     </>
                 ) : null}
                 <Animated.View style={[styles.foreground, translationStyle]}>

@@ -1,0 +1,192 @@
+import {FlashList} from '@shopify/flash-list';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {FIRST_PAGE_SIZE} from '@queries/inbox/inbox_paging';
+import {expectRowNames, findRow, launchInbox} from '@test/app/inbox_rows';
+import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
+import {sendCustomerMessage} from '@test/factories/stand_in';
+import {createConversations, updateDocument} from '@test/factories/workspace';
+import {waitUntil} from '@test/wait_until';
+
+const OFFLINE_BANNER = "You're offline. Showing what was saved.";
+
+const buildTwoRows = () => [{contact_name: 'Noura'}, {contact_name: 'Daniel', channel: 'instagram'}];
+const buildRows = (length, overrides) =>
+    Array.from({length}, (_, index) => ({contact_name: `Row ${index}`, ...overrides}));
+
+function waitUntilStored({services: {keyValueStore}}, text) {
+    return waitUntil(async () => {
+        const keys = await keyValueStore.getAllKeys();
+        expect((await Promise.all(keys.map((key) => keyValueStore.getItem(key)))).join()).toContain(text);
+    });
+}
+
+describe('segments', () => {
+    it.each([
+        ['agent', ['Mine', 'Unassigned']],
+        ['supervisor', ['Mine', 'Unassigned', 'All']],
+    ])('offers the %s %j', async (role, expectedSegments) => {
+        await launchInbox(() => [], role);
+
+        expect(screen.getAllByRole('radio')).toEqual(expectedSegments.map((name) => screen.getByRole('radio', {name})));
+    });
+
+    it('keeps the count of a segment that is not selected current', async () => {
+        const {workspace, conversations} = await launchInbox(() => buildRows(2, {assignee_agent_id: null}));
+        await screen.findByRole('radio', {name: 'Unassigned, 2'});
+
+        await updateDocument(workspace, 'conversations', conversations[1].id, {
+            assignee_agent_id: workspace.colleague.id,
+        });
+
+        expect(await screen.findByRole('radio', {name: 'Unassigned, 1'})).toBeOnTheScreen();
+    });
+
+    it('explains the lack of access to restricted staff', async () => {
+        await launchInbox(() => [], 'restricted');
+
+        expect(screen.getByText('Your role has no access to customers')).toBeOnTheScreen();
+    });
+});
+
+describe('sorting and filtering', () => {
+    it('puts the longest waiting first and the answered last', async () => {
+        await launchInbox(() => [
+            {contact_name: 'Answered'},
+            {contact_name: 'Recent', waiting_since: Date.now() - 60_000},
+            {contact_name: 'Longest', waiting_since: Date.now() - 3_600_000},
+        ]);
+
+        await pressButton('Sort');
+        await pressByRole('radio', /^Longest waiting/);
+
+        await expectRowNames(['Longest', 'Recent', 'Answered']);
+    });
+
+    it('remembers a filter after a restart, and removes it by its chip', async () => {
+        const {device} = await launchInbox(buildTwoRows);
+        await pressButton('Filter');
+        await pressByRole('checkbox', 'Instagram');
+        await device.restartApp();
+        await expectRowNames(['Daniel']);
+
+        await pressButton('Remove filter: Instagram');
+
+        await expectRowNames(['Noura', 'Daniel']);
+    });
+
+    it('reads past a page on which no row has both the mention and the label', async () => {
+        await launchInbox(({agent, colleague, label}) => {
+            const mention = {assignee_agent_id: colleague.id, mentioned_agent_ids: [agent.id]};
+            return [...buildRows(FIRST_PAGE_SIZE, mention), {...mention, contact_name: 'Noura', label_ids: [label.id]}];
+        });
+
+        await pressButton('Filter');
+        await pressByRole('checkbox', /^Mentions me/);
+        await pressButton(/^Label/);
+        await pressByRole('checkbox', 'Returns');
+
+        await expectRowNames(['Noura']);
+    });
+});
+
+describe('live rows', () => {
+    it('loses and doubles no row when one from the second page moves to the top', async () => {
+        const {workspace, conversations} = await launchInbox(() => buildRows(FIRST_PAGE_SIZE + 10));
+        const getListedIds = () => screen.UNSAFE_getByType(FlashList).props.data.map(({id}) => id);
+        const ids = conversations.map(({id}) => id);
+        const movedId = ids[FIRST_PAGE_SIZE + 5];
+        await findRow('Row 0');
+        fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+        await waitFor(() => expect(getListedIds()).toEqual(ids));
+
+        await updateDocument(workspace, 'conversations', movedId, {last_message_at: Date.now()});
+
+        await waitFor(() => expect(getListedIds()).toEqual([movedId, ...ids.filter((id) => id !== movedId)]));
+    });
+
+    it('renders only the changed row for a new message', async () => {
+        const {workspace} = await launchInbox(() => [
+            {contact_name: 'Noura', assignee_agent_id: null},
+            {contact_name: 'Mia', assignee_agent_id: null},
+        ]);
+        await sendCustomerMessage(workspace, {customer_name: 'Daniel'});
+        await pressByRole('radio', /^Unassigned/);
+        await expectRowNames(['Daniel', 'Noura', 'Mia']);
+        // A render gives an element a new props object.
+        const getRowProps = () => Promise.all(['Noura', 'Mia'].map(async (name) => (await findRow(name)).props));
+        const propsBefore = await getRowProps();
+
+        await sendCustomerMessage(workspace, {customer_name: 'Daniel', body: 'Any news?'});
+
+        await screen.findByText('Any news?');
+        expect((await getRowProps()).map((props, index) => props === propsBefore[index])).toEqual([true, true]);
+    });
+
+    it('marks the draft that was left in a conversation', async () => {
+        await launchInbox(buildTwoRows);
+        fireEvent.press(await findRow('Daniel'));
+        await typeIntoField('Message', 'Back on Tuesday');
+
+        await pressButton('Back');
+
+        expect(await findRow('Daniel')).toHaveAccessibleName(/Draft:, Back on Tuesday/);
+    });
+});
+
+describe('without a connection', () => {
+    it('shows the stored rows on start-up while the server does not answer', async () => {
+        const {device} = await launchInbox(buildTwoRows);
+        await waitUntilStored(device, 'Daniel');
+        device.proxy.setMode('stalled');
+
+        await device.restartApp();
+
+        await expectRowNames(['Noura', 'Daniel']);
+    });
+
+    it("opens a conversation with the row's data while the server does not answer", async () => {
+        const {device} = await launchInbox(buildTwoRows);
+        const row = await findRow('Daniel');
+        device.proxy.setMode('stalled');
+
+        fireEvent.press(row);
+
+        expect(screen.getByRole('heading', {name: 'Daniel'})).toBeOnTheScreen();
+    });
+
+    it('keeps the rows under a banner', async () => {
+        const {device} = await launchInbox(buildTwoRows);
+        await findRow('Noura');
+
+        device.setAirplaneMode(true);
+
+        await screen.findByText(OFFLINE_BANNER);
+        await expectRowNames(['Noura', 'Daniel']);
+    });
+
+    it('catches up with three changes that it missed, with no refresh', async () => {
+        const {workspace, conversations, device} = await launchInbox(buildTwoRows);
+        await findRow('Noura');
+        device.setAirplaneMode(true);
+        await updateDocument(workspace, 'conversations', conversations[0].id, {status: 'resolved'});
+        await updateDocument(workspace, 'conversations', conversations[1].id, {contact_name: 'Daniel Moreau'});
+        await createConversations(workspace, [{contact_name: 'Mia', assignee_agent_id: workspace.agent.id}]);
+
+        device.setAirplaneMode(false);
+
+        await expectRowNames(['Mia', 'Daniel Moreau']);
+    });
+
+    it('replaces a stalled connection on pull to refresh', async () => {
+        const {workspace, device} = await launchInbox(buildTwoRows);
+        await findRow('Noura');
+        device.proxy.setMode('stalled');
+        await createConversations(workspace, [{contact_name: 'Mia', assignee_agent_id: workspace.agent.id}]);
+        device.proxy.setMode('open');
+
+        screen.UNSAFE_getByType(FlashList).props.refreshControl.props.onRefresh();
+
+        await expectRowNames(['Mia', 'Noura', 'Daniel']);
+    });
+});
