@@ -44,6 +44,12 @@ const INBOX_QUERY_SHAPES = [
 
 const OTHER_APP_QUERY_SHAPES = [
     {collection: 'contacts', order: [['sort_name', 'asc']]},
+    {
+        collection: 'conversations',
+        equalityFields: ['contact_id'],
+        arrayField: 'mentioned_agent_ids',
+        order: [['last_message_at', 'desc']],
+    },
     {collection: 'alerts', equalityFields: ['agent_id'], order: [['created_at', 'desc']]},
     {collection: 'callLogs', equalityFields: ['agent_id'], order: [['started_at', 'desc']]},
     {collection: 'memberChats', arrayField: 'member_ids'},
