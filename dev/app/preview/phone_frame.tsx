@@ -21,6 +21,7 @@ const PREVIEW_CSS = `
     #root {flex: none; width: 100%; max-width: ${MAX_SIZE.width}px; max-height: ${MAX_SIZE.height}px; overflow: clip}
     * {scrollbar-width: none}
     input:focus, textarea:focus {outline: none}
+    #phone:has([data-testid='call.screen'], [data-testid='call.bar']) #status_bar * {color: #fff !important}
     textarea {field-sizing: content}
     #phone[dir=rtl] [style*='text-align: left']:not(input, textarea) {text-align: right !important}
     #phone[dir=rtl] [style*='text-align: right']:not(input, textarea) {text-align: left !important}
@@ -56,7 +57,7 @@ export function PhoneFrame({children}: {children: ReactNode}) {
                 </SafeAreaInsetsContext>
             </SafeAreaFrameContext>
             <DrawnKeyboard height={requestedKeyboardHeight || keyboardHeight} onFrame={keyboard.emitHeight} />
-            <View aria-hidden style={[styles.systemBar, styles.statusBar, {height: insets.top}]}>
+            <View aria-hidden id='status_bar' style={[styles.systemBar, styles.statusBar, {height: insets.top}]}>
                 <Text size={15} weight='semibold' color='title' style={styles.clock}>
                     9:41
                 </Text>
