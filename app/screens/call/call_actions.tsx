@@ -5,14 +5,15 @@ import {useCallControls} from '@actions/phone/use_call_controls';
 import {usePlaceCall} from '@actions/use_place_call';
 import {useLocale} from '@i18n/locale_context';
 
-import {CallButton} from './call_button';
+import {CALL_BUTTON_WIDTH, CallButton} from './call_button';
 import {getDismissDelayMs} from './dismiss_delay';
 
 type Props = {call: Call; isShowingTones: boolean; onToggleTones: () => void};
 
 const styles = StyleSheet.create({
     rows: {gap: 24},
-    row: {flexDirection: 'row', justifyContent: 'center', gap: 4},
+    row: {flexDirection: 'row', justifyContent: 'center'},
+    spacer: {width: CALL_BUTTON_WIDTH},
     pair: {flexDirection: 'row', justifyContent: 'center', gap: 72},
 });
 
@@ -77,7 +78,8 @@ export function CallActions({call, isShowingTones, onToggleTones}: Props) {
     );
     if (isShowingTones) {
         return (
-            <View style={styles.pair}>
+            <View style={styles.row}>
+                <View style={styles.spacer} />
                 {hangUpButton}
                 <CallButton icon='chevron-down' label={translate('calls.hideTones')} onPress={onToggleTones} />
             </View>

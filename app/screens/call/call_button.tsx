@@ -17,10 +17,11 @@ type Props = {
     isDisabled?: boolean;
 };
 
+export const CALL_BUTTON_WIDTH = 100;
 const SIZE = 68;
 
 const styles = StyleSheet.create({
-    button: {width: 104, alignItems: 'center', gap: 6},
+    button: {width: CALL_BUTTON_WIDTH, alignItems: 'center', gap: 6},
     circle: {width: SIZE, height: SIZE, borderRadius: SIZE / 2, alignItems: 'center', justifyContent: 'center'},
 });
 

@@ -13,6 +13,7 @@ import {createStylesHook} from '@theme/theme_context';
 import {useBackKey} from '@utils/use_back_key';
 
 import {CallActions} from './call_actions';
+import {CallBackdrop} from './call_backdrop';
 import {CallPartySummary} from './call_party_summary';
 import {TonePad} from './tone_pad';
 
@@ -42,6 +43,7 @@ export function CallScreen({call}: {call: Call}) {
             style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + BOTTOM_MARGIN}]}
         >
             <StatusBar style='light' />
+            <CallBackdrop hasEnded={call.end !== null} />
             <View style={styles.header}>
                 {canMinimize ? (
                     <IconButton

@@ -21,6 +21,7 @@ import {NumberDisplay} from './number_display';
 
 const useStyles = createStylesHook(({colors}) => ({
     body: {flex: 1, justifyContent: 'center', paddingVertical: 4},
+    gap: {flexGrow: 1, maxHeight: 24},
     sideButton: DIAL_KEY_SHAPE,
     callButton: {...DIAL_KEY_SHAPE, backgroundColor: colors.successFill},
 }));
@@ -99,6 +100,7 @@ export function KeypadScreen() {
             {lineNotice ? <Notice {...lineNotice} /> : null}
             <View style={styles.body}>
                 <NumberDisplay input={input} />
+                <View style={styles.gap} />
                 <DialPad
                     hasPlusKey
                     onPressKey={(key) => setInput((currentInput) => appendDialKey(currentInput, key))}
