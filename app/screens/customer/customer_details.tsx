@@ -1,10 +1,9 @@
-import {setStringAsync} from 'expo-clipboard';
 import {StyleSheet} from 'react-native';
 
+import {useCopyText} from '@actions/use_copy_text';
 import {Icon} from '@components/icon';
 import {Card} from '@components/row_group';
 import {Text} from '@components/text';
-import {useShowError, useShowToast} from '@components/toast/toast_store';
 import {Touchable} from '@components/touchable';
 import type {Contact} from '@domain/contact';
 import {formatPhoneNumber} from '@domain/phone_number';
@@ -34,21 +33,16 @@ const styles = StyleSheet.create({
 /** Copies its value, or opens the form when it has none. The value wraps, because it is read out to customers. */
 function DetailRow({name, value, onEdit}: RowProps) {
     const {translate, direction} = useLocale();
-    const showToast = useShowToast();
-    const showError = useShowError();
+    const copyText = useCopyText();
     const label = translate(`customers.${name}`);
     const shownValue = value && name === 'phone' ? formatPhoneNumber(value) : value;
-
-    function copyValue(text: string): void {
-        setStringAsync(text).then(() => showToast({icon: 'check', message: translate('common.copied')}), showError);
-    }
 
     return (
         <Touchable
             feedback='highlight'
             aria-label={`${label}, ${shownValue ?? translate('customers.add')}`}
             accessibilityHint={value ? translate('common.copy') : undefined}
-            onPress={value ? () => copyValue(value) : onEdit}
+            onPress={value ? () => copyText(value) : onEdit}
             style={styles.row}
         >
             <Text color='title' style={styles.label}>

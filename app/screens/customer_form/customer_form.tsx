@@ -16,7 +16,6 @@ import {createStylesHook} from '@theme/theme_context';
 
 import {LabelField} from './label_field';
 import {useCustomerForm, type TextFieldName} from './use_customer_form';
-import {useDiscardPrompt} from './use_discard_prompt';
 
 const FIELDS: {name: TextFieldName; inputProps: TextInputProps}[] = [
     {name: 'name', inputProps: {autoCapitalize: 'words'}},
@@ -37,7 +36,6 @@ export function CustomerForm({contact}: {contact?: Contact}) {
     const navigation = useNavigation();
     const {translate} = useLocale();
     const form = useCustomerForm(contact);
-    const discardPrompt = useDiscardPrompt(form.hasChanges);
     const inputsRef = useRef<(TextInputHandle | null)[]>([]);
 
     async function submitForm(): Promise<void> {
@@ -89,7 +87,7 @@ export function CustomerForm({contact}: {contact?: Contact}) {
                 </View>
             </FormScrollView>
             <ConfirmSheet
-                {...discardPrompt}
+                {...form.discardPrompt}
                 isDestructive
                 title={translate('customers.discardTitle')}
                 body={translate('customers.discardBody')}

@@ -15,6 +15,8 @@ import type {MessageKey} from '@i18n/catalogs';
 import {useLocale} from '@i18n/locale_context';
 import {useWorkspace} from '@session/session_context';
 
+import {useDiscardPrompt} from './use_discard_prompt';
+
 export type TextFieldName = 'name' | 'phone' | 'email' | 'company' | 'location';
 
 type FormValues = Record<TextFieldName, string> & {label_ids: string[]};
@@ -71,7 +73,9 @@ export function useCustomerForm(contact: Contact | undefined) {
         },
     });
 
-    // In an effect, because the discard prompt must be disabled by a render before the screen can be removed.
+    const discardPrompt = useDiscardPrompt(formik.dirty && !saveContact.isSuccess);
+
+    // This effect follows useDiscardPrompt, which must have released the screen before it can be removed.
     const savedContactId = saveContact.data;
     const isNew = contact === undefined;
     useEffect(() => {
@@ -95,7 +99,7 @@ export function useCustomerForm(contact: Contact | undefined) {
     }
 
     return {
-        hasChanges: formik.dirty && !saveContact.isSuccess,
+        discardPrompt,
         isSaving: saveContact.isPending,
         formError: saveContact.error && !isPhoneTaken ? describeError(saveContact.error) : undefined,
         /** Resolves to the errors that kept the form from being sent. */

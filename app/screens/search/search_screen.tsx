@@ -35,12 +35,7 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>) {
         <View style={styles.header}>
             <BackButton onPress={() => navigation.goBack()} />
             <View style={styles.field}>
-                <SearchField
-                    autoFocus
-                    placeholder={translate('inbox.search')}
-                    value={text}
-                    onChangeText={setText}
-                />
+                <SearchField autoFocus placeholder={translate('inbox.search')} value={text} onChangeText={setText} />
             </View>
         </View>
     );

@@ -1,0 +1,15 @@
+import {act} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+
+const backKeyHandlers = [];
+
+// BackHandler does nothing under the iOS preset, so this keeps its handlers as Android does.
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+    backKeyHandlers.unshift(handler);
+    return {remove: () => backKeyHandlers.splice(backKeyHandlers.indexOf(handler), 1)};
+});
+
+/** Presses Android's back key: calls the handlers, latest first, until one has handled it. */
+export function pressBackKey() {
+    act(() => void backKeyHandlers.some((handler) => handler()));
+}
