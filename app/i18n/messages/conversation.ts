@@ -10,7 +10,7 @@ export const conversation = {
     viewCustomer: {en: 'View customer', ar: 'عرض العميل'},
 
     viewing: {en: '%{name} is viewing', ar: 'مفتوحة الآن لدى %{name}'},
-    typing: {en: '%{name} is typing…', ar: 'ردّ قيد الكتابة لدى %{name}…'},
+    typing: {en: '%{name} is typing…', ar: 'يكتب الآن: %{name}'},
     viewingWithOthers: {
         en: {one: '%{name} and 1 other are viewing', other: '%{name} and %{count} others are viewing'},
         ar: {

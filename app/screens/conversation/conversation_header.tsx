@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import type {AppNavigation} from '@app/routes';
 import {Avatar} from '@components/avatar';
@@ -15,6 +16,9 @@ import {useSetStatus} from '@screens/shared/conversation_sheets/use_set_status';
 import {ConversationChips} from './conversation_chips';
 import {useViewerSummary} from './use_viewer_summary';
 
+/** On a narrower screen the number would be cut off after the channel's name, which the avatar shows anyway. */
+const MIN_WIDTH_FOR_FULL_SUBTITLE = 390;
+
 /** Owns the sheet, so that opening it does not render the thread. */
 export function ConversationHeader({conversation}: {conversation: Conversation}) {
     const navigation = useNavigation<AppNavigation>();
@@ -23,10 +27,12 @@ export function ConversationHeader({conversation}: {conversation: Conversation})
     const [sheetPage, setSheetPage] = useState<ConversationSheetPage | null>(null);
     const viewerSummary = useViewerSummary(conversation.id);
     const setStatus = useSetStatus(conversation);
+    const isNarrowScreen = useSafeAreaFrame().width < MIN_WIDTH_FOR_FULL_SUBTITLE;
 
     const {contact_name: name, contact_phone: phone, channel} = conversation;
     const isResolved = conversation.status === 'resolved';
-    const channelDetails = joinDetails([translate(`channel.${channel}`), phone && formatPhoneNumber(phone)], locale);
+    const channelName = phone && isNarrowScreen ? null : translate(`channel.${channel}`);
+    const channelDetails = joinDetails([channelName, phone && formatPhoneNumber(phone)], locale);
     const viewCustomer = () => navigation.navigate('Customer', {contactId: conversation.contact_id});
 
     return (

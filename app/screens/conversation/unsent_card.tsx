@@ -1,13 +1,12 @@
-import {setStringAsync} from 'expo-clipboard';
 import {useState} from 'react';
 import {View} from 'react-native';
 
+import {useCopyText} from '@actions/use_copy_text';
 import {Button} from '@components/button';
 import {ConfirmSheet} from '@components/confirm_sheet';
 import {Icon} from '@components/icon';
 import {CONTENT_TYPE_ICONS} from '@components/model_icons';
 import {Text} from '@components/text';
-import {useShowError, useShowToast} from '@components/toast/toast_store';
 import {useLocale} from '@i18n/locale_context';
 import {GUTTER, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
@@ -38,16 +37,8 @@ const useStyles = createStylesHook(({colors}) => ({
 export function UnsentCard({item: {source, kind, text, attachments, discardItem}}: {item: UnsentItem}) {
     const styles = useStyles();
     const {translate} = useLocale();
-    const showToast = useShowToast();
-    const showError = useShowError();
+    const copyText = useCopyText();
     const [isConfirming, setIsConfirming] = useState(false);
-
-    function copyText(): void {
-        setStringAsync(text).then(
-            () => showToast({icon: 'content-copy', message: translate('common.copied')}),
-            showError,
-        );
-    }
 
     return (
         <View style={[styles.card, kind === 'note' && styles.note]}>
@@ -73,7 +64,9 @@ export function UnsentCard({item: {source, kind, text, attachments, discardItem}
                     label={translate('conversation.discard')}
                     onPress={() => setIsConfirming(true)}
                 />
-                {text === '' ? null : <Button variant='text' label={translate('common.copy')} onPress={copyText} />}
+                {text === '' ? null : (
+                    <Button variant='text' label={translate('common.copy')} onPress={() => copyText(text)} />
+                )}
             </View>
             <ConfirmSheet
                 isDestructive
