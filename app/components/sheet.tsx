@@ -20,6 +20,7 @@ import {useKeyboardHeight} from './keyboard/keyboard_height';
 import {KeyboardInset} from './keyboard/keyboard_inset';
 import {Text} from './text';
 import {IsInsideSheetContext} from './text_input';
+import {useToastStore} from './toast/toast_store';
 import {useFieldReveal} from './use_field_reveal';
 
 type Props = {
@@ -79,6 +80,7 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
     const maxHeight = useSafeAreaFrame().height - topInset;
     const keyboardHeight = useKeyboardHeight();
     const {scrollViewRef, contentRef, revealField, trackScrollOffset, setVisibleHeight} = useFieldReveal();
+    const toastStore = useToastStore();
     const modalRef = useRef<BottomSheetModal>(null);
     // The modal cannot be presented again after dismiss() has been called on it while already dismissed.
     const isPresentedRef = useRef(false);
@@ -87,12 +89,14 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
         if (isOpen) {
             Keyboard.dismiss();
             playLightHaptic();
+            // A toast would cover the sheet's buttons.
+            toastStore.setState({toast: null});
             modalRef.current?.present();
         } else if (isPresentedRef.current) {
             modalRef.current?.dismiss();
         }
         isPresentedRef.current = isOpen;
-    }, [isOpen]);
+    }, [isOpen, toastStore]);
 
     const handleDismiss = () => {
         if (isPresentedRef.current) {
