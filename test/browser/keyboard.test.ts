@@ -57,7 +57,9 @@ async function expectBarOnKeyboard(keyboardTop) {
 
 async function expectComposerOnBar(keyboardTop) {
     await expectBarOnKeyboard(keyboardTop);
-    expect((await getEdgesByTestId('composer')).bottom).toBe(keyboardTop - COMPACT_BAR_HEIGHT);
+    const barTop = keyboardTop - COMPACT_BAR_HEIGHT;
+    expect((await getEdgesByTestId('composer')).bottom).toBe(barTop);
+    expect((await getEdges(preview.page.getByRole('textbox', {name: 'Message'}))).bottom).toBeLessThan(barTop);
 }
 
 async function focusComposer(name) {

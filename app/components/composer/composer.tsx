@@ -10,7 +10,7 @@ type Props = {
     /** Toasts stay above the composer only while its screen is focused. */
     isScreenFocused: boolean;
     modeRow?: ReactNode;
-    /** The quote and the attachments. They scroll when the keyboard leaves too little room. */
+    /** The quote and the attachments. They scroll when the keyboard leaves too little room, and yield to suggestions. */
     previews?: ReactNode;
     suggestions?: ReactNode;
     children: ReactNode;
@@ -54,7 +54,7 @@ export function Composer({isNote, isScreenFocused, modeRow, previews, suggestion
                 onLayout={({nativeEvent}) => setPanelHeight(nativeEvent.layout.height)}
             >
                 {modeRow}
-                {previews ? (
+                {previews && !suggestions ? (
                     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='always' style={styles.previews}>
                         {previews}
                     </ScrollView>

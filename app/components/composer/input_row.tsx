@@ -3,7 +3,7 @@ import {PixelRatio, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {useLocale} from '@i18n/locale_context';
-import {RADII} from '@theme/dimensions';
+import {getHitSlop, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
 import {getFontStyle} from '@theme/typography';
 
@@ -14,6 +14,7 @@ type Props = {
     inputProps: TextInputProps;
     canSend: boolean;
     onSend: () => void;
+    hasAttachments?: boolean;
     leadingButton?: ReactNode;
     /** Shown inside the field, after the text. */
     triggerKeys?: ReactNode;
@@ -23,12 +24,14 @@ type Props = {
 
 const FONT_SIZE = 16;
 const MAX_LINE_COUNT = 5;
-/** With large text, five lines would not fit between the header and the keyboard. */
-const MAX_SCREEN_HEIGHT_RATIO = 0.21;
+/** Shares of the screen's height. With the keyboard open, a small screen has no room for a taller input. */
+const MAX_HEIGHT_RATIO = 0.2;
+const MAX_HEIGHT_RATIO_WITH_ATTACHMENTS = 0.1;
 const FIELD_HEIGHT = 40;
 const BORDER_WIDTH = 1;
 const LINE_HEIGHT = getFontStyle(FONT_SIZE).lineHeight;
-const VERTICAL_PADDING = (FIELD_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH;
+const VERTICAL_MARGIN = (FIELD_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH;
+const INPUT_HIT_SLOP = {top: getHitSlop(LINE_HEIGHT), bottom: getHitSlop(LINE_HEIGHT)};
 const SEND_BUTTON_SIZE = 36;
 
 const useStyles = createStylesHook(({colors}) => ({
@@ -47,21 +50,28 @@ const useStyles = createStylesHook(({colors}) => ({
     input: {
         flex: 1,
         minWidth: 0,
-        paddingTop: VERTICAL_PADDING,
-        paddingBottom: VERTICAL_PADDING,
+        marginVertical: VERTICAL_MARGIN,
         marginStart: 14,
         marginEnd: 6,
     },
 }));
 
 /** The input grows with its text up to five lines. It has no `maxLength`, which would truncate pasted text. */
-export function InputRow({inputProps, canSend, onSend, leadingButton, triggerKeys, recordButton}: Props) {
+export function InputRow({
+    inputProps,
+    canSend,
+    onSend,
+    hasAttachments,
+    leadingButton,
+    triggerKeys,
+    recordButton,
+}: Props) {
     const styles = useStyles();
     const {translate} = useLocale();
-    const maxHeight = Math.min(
-        MAX_LINE_COUNT * LINE_HEIGHT * PixelRatio.getFontScale() + 2 * VERTICAL_PADDING,
-        MAX_SCREEN_HEIGHT_RATIO * useSafeAreaFrame().height,
-    );
+    const lineHeight = LINE_HEIGHT * PixelRatio.getFontScale();
+    const heightRatio = hasAttachments ? MAX_HEIGHT_RATIO_WITH_ATTACHMENTS : MAX_HEIGHT_RATIO;
+    const fittingLineCount = Math.floor((heightRatio * useSafeAreaFrame().height) / lineHeight);
+    const maxHeight = Math.min(MAX_LINE_COUNT, Math.max(1, fittingLineCount)) * lineHeight;
     return (
         <View style={styles.row}>
             {leadingButton ? <View style={styles.button}>{leadingButton}</View> : null}
@@ -69,6 +79,7 @@ export function InputRow({inputProps, canSend, onSend, leadingButton, triggerKey
                 <TextInput
                     multiline
                     aria-label={translate('composer.inputLabel')}
+                    hitSlop={INPUT_HIT_SLOP}
                     size={FONT_SIZE}
                     style={[styles.input, {maxHeight}]}
                     {...inputProps}

@@ -54,7 +54,7 @@ export const composer = {
     },
     windowClosed: {en: 'Reply window closed', ar: 'انتهت مهلة الرد'},
     windowClosedWithTemplates: {
-        en: 'WhatsApp allows only approved templates when the customer has not written for 24 hours.',
+        en: 'The customer has not written for 24 hours, so WhatsApp allows only templates.',
         ar: 'لا يسمح واتساب إلا بالقوالب المعتمدة إذا لم يراسلك العميل خلال 24 ساعة.',
     },
     windowClosedWithoutTemplates: {

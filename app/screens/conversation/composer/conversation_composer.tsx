@@ -108,9 +108,12 @@ export function ConversationComposer({conversation, onTyping}: Props) {
         ) : (
             token && <MentionSuggestions agents={mentionableAgents} query={token.query} onSelect={insertSuggestion} />
         );
+    // Once there is text, a second key would leave it too little width; typing @ still works.
+    const isMentioning = token?.trigger === '@';
+    const hasMentionKey = isNote && (content.text === '' || isMentioning);
     const triggerKeys = (
         <>
-            {isNote ? <TriggerKey trigger='@' isActive={token?.trigger === '@'} onPress={toggleTrigger} /> : null}
+            {hasMentionKey ? <TriggerKey trigger='@' isActive={isMentioning} onPress={toggleTrigger} /> : null}
             <TriggerKey trigger='/' isActive={token?.trigger === '/'} onPress={toggleTrigger} />
         </>
     );
@@ -125,6 +128,7 @@ export function ConversationComposer({conversation, onTyping}: Props) {
             <TextStatus {...textStatus} />
             <InputRow
                 inputProps={{...inputProps, placeholder: getPlaceholder(mode, channel, locale)}}
+                hasAttachments={content.attachments.length > 0}
                 leadingButton={<AttachButton thread={thread} mode={mode} destination={destination} />}
                 triggerKeys={triggerKeys}
                 recordButton={
