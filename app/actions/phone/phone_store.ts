@@ -29,6 +29,10 @@ export function useIsLineConnected(): boolean {
     return usePhoneState((state) => state.lineState === 'connected');
 }
 
+export function useIsInCall(): boolean {
+    return usePhoneState(({call}) => call !== null && call.end === null);
+}
+
 export function updateCall(store: PhoneStore, changes: Partial<Call>): void {
     store.setState(({call}) => ({call: call && {...call, ...changes}}));
 }

@@ -2,7 +2,7 @@ import {getStringAsync} from 'expo-clipboard';
 import {useState} from 'react';
 import {View} from 'react-native';
 
-import {usePhoneState} from '@actions/phone/phone_store';
+import {useIsInCall} from '@actions/phone/phone_store';
 import {useLineNotice} from '@actions/phone/use_line_notice';
 import {usePlaceCall} from '@actions/use_place_call';
 import {Icon} from '@components/icon';
@@ -33,7 +33,7 @@ export function KeypadScreen() {
     const showError = useShowError();
     const placeCall = usePlaceCall();
     const lineNotice = useLineNotice();
-    const isInCall = usePhoneState(({call}) => call !== null && call.end === null);
+    const isInCall = useIsInCall();
     const [input, setInput] = useState('');
     const [lastDialledInput, setLastDialledInput] = useState('');
 
