@@ -5,11 +5,14 @@ import {useLocale} from '@i18n/locale_context';
 import {ANIMATION_DURATION_MS} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
 
+import type {IconName} from './icon';
 import {OptionRow} from './option_row';
 import {Touchable} from './touchable';
 
 type Props = {
     label: string;
+    description?: string;
+    icon?: IconName;
     value?: string;
     isOn: boolean;
     /** Without it the toggle is locked. */
@@ -42,7 +45,7 @@ const useStyles = createStylesHook(({colors}) => ({
 }));
 
 /** The whole row is the switch. It is drawn here because the system's switch mirrors only after a restart. */
-export function ToggleRow({label, value, isOn, onChange}: Props) {
+export function ToggleRow({label, description, icon, value, isOn, onChange}: Props) {
     const styles = useStyles();
     const travel = useLocale().direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
     const thumbStyle = useAnimatedStyle(() => ({
@@ -53,7 +56,7 @@ export function ToggleRow({label, value, isOn, onChange}: Props) {
             <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
     );
-    const row = <OptionRow label={label} value={value} trailing={toggle} />;
+    const row = <OptionRow label={label} description={description} icon={icon} value={value} trailing={toggle} />;
     if (!onChange) {
         return (
             <View accessible role='switch' aria-checked={isOn} aria-disabled>
