@@ -74,8 +74,9 @@ function useSegmentList(view: InboxView, segment: InboxSegment, isEnabled: boole
         isOffline,
         isDenied: status === 'denied',
         loadMore: () => {
-            if (hasMore && loadedLimit === paging.limit) {
-                setPaging({...paging, limit: getNextLimit(paging.limit)});
+            const nextLimit = getNextLimit(paging.limit);
+            if (hasMore && loadedLimit === paging.limit && nextLimit > paging.limit) {
+                setPaging({...paging, limit: nextLimit});
             }
         },
     };

@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {FIRST_PAGE_SIZE} from '@queries/inbox/inbox_paging';
+import {FIRST_PAGE_SIZE, MAX_INBOX_ROW_COUNT} from '@queries/inbox/inbox_paging';
 import {expectRowNames, findRow, launchInbox} from '@test/app/inbox_rows';
 import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {sendCustomerMessage} from '@test/factories/stand_in';
@@ -82,7 +82,7 @@ describe('sorting and filtering', () => {
         });
 
         await pressButton('Filter');
-        await pressByRole('checkbox', /^Mentions me/);
+        await pressByRole('switch', /^Mentions me/);
         await pressButton(/^Label/);
         await pressByRole('checkbox', 'Returns');
 
@@ -103,6 +103,19 @@ describe('live rows', () => {
         await updateDocument(workspace, 'conversations', movedId, {last_message_at: Date.now()});
 
         await waitFor(() => expect(getListedIds()).toEqual([movedId, ...ids.filter((id) => id !== movedId)]));
+    });
+
+    it('says so when the list reaches its maximum length', async () => {
+        await launchInbox(() => buildRows(MAX_INBOX_ROW_COUNT + 1));
+        await findRow('Row 0');
+
+        await waitUntil(() => {
+            screen.UNSAFE_getByType(FlashList).props.onEndReached();
+            expect(screen.queryByText(/^The list stops at the first 2000 conversations/)).not.toBeNull();
+        }, 60_000);
+        fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+
+        expect(screen.UNSAFE_getByType(FlashList).props.data).toHaveLength(MAX_INBOX_ROW_COUNT);
     });
 
     it('renders only the changed row for a new message', async () => {
@@ -163,6 +176,18 @@ describe('without a connection', () => {
 
         await screen.findByText(OFFLINE_BANNER);
         await expectRowNames(['Noura', 'Daniel']);
+    });
+
+    it('marks a reply that waits in the outbox', async () => {
+        const {device} = await launchInbox(buildTwoRows);
+        fireEvent.press(await findRow('Daniel'));
+        device.setAirplaneMode(true);
+        await typeIntoField('Message', 'On its way');
+
+        await pressButton('Send');
+        await pressButton('Back');
+
+        expect(await screen.findByRole('button', {name: /^Daniel, Waiting to send, On its way/})).toBeOnTheScreen();
     });
 
     it('catches up with three changes that it missed, with no refresh', async () => {

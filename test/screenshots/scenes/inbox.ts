@@ -64,7 +64,7 @@ export const SCENES = {
             await findRow(page).waitFor();
             await capture('inbox_filtered');
             await page.getByRole('button', {name: translate('inbox.filter'), exact: true}).click();
-            await pressByRole('checkbox', translate('inbox.mentionsMe'));
+            await pressByRole('switch', translate('inbox.mentionsMe'));
             await pressButton(translate('inbox.label'));
             await pressByRole('checkbox', 'VIP');
             await capture('inbox_filter_label');

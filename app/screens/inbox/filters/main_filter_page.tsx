@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Divider} from '@components/divider';
 import {CHANNEL_ICONS} from '@components/model_icons';
 import {OptionRow} from '@components/option_row';
+import {RowGroup} from '@components/row_group';
+import {ToggleRow} from '@components/toggle_row';
 import {CHANNEL_TYPES} from '@domain/channel';
 import {PRIORITIES, STATUSES} from '@domain/conversation';
 import {joinDetails} from '@i18n/format_details';
@@ -14,8 +15,6 @@ import {FilterChips} from './filter_chips';
 import type {FilterPageProps} from './filter_page_props';
 
 type Props = FilterPageProps & {onOpenPage: (page: 'label' | 'assignee') => void};
-
-const DIVIDER_INSET = 50;
 
 const styles = StyleSheet.create({rows: {marginTop: 12}});
 
@@ -53,30 +52,29 @@ export function MainFilterPage({view, onChangeFilters, onOpenPage}: Props) {
                 onChange={(priorities) => onChangeFilters({priorities})}
             />
             <View style={styles.rows}>
-                <OptionRow
-                    hasChevron
-                    icon='tag-outline'
-                    label={translate('inbox.label')}
-                    value={joinDetails(labelTitles, locale) || translate('inbox.anyLabel')}
-                    onPress={() => onOpenPage('label')}
-                />
-                <Divider inset={DIVIDER_INSET} />
-                <OptionRow
-                    hasChevron
-                    icon='account-outline'
-                    label={translate('inbox.assignee')}
-                    value={joinDetails(assigneeNames, locale) || translate('inbox.anyAssignee')}
-                    onPress={() => onOpenPage('assignee')}
-                />
-                <Divider inset={DIVIDER_INSET} />
-                <OptionRow
-                    icon='at'
-                    label={translate('inbox.mentionsMe')}
-                    description={translate('inbox.mentionsMeDescription')}
-                    selectionRole='checkbox'
-                    isSelected={filters.isMentioningMe}
-                    onPress={() => onChangeFilters({isMentioningMe: !filters.isMentioningMe})}
-                />
+                <RowGroup>
+                    <OptionRow
+                        hasChevron
+                        icon='tag-outline'
+                        label={translate('inbox.label')}
+                        value={joinDetails(labelTitles, locale) || translate('inbox.anyLabel')}
+                        onPress={() => onOpenPage('label')}
+                    />
+                    <OptionRow
+                        hasChevron
+                        icon='account-outline'
+                        label={translate('inbox.assignee')}
+                        value={joinDetails(assigneeNames, locale) || translate('inbox.anyAssignee')}
+                        onPress={() => onOpenPage('assignee')}
+                    />
+                    <ToggleRow
+                        icon='at'
+                        label={translate('inbox.mentionsMe')}
+                        description={translate('inbox.mentionsMeDescription')}
+                        isOn={filters.isMentioningMe}
+                        onChange={(isMentioningMe) => onChangeFilters({isMentioningMe})}
+                    />
+                </RowGroup>
             </View>
         </>
     );

@@ -51,7 +51,7 @@ export const ConversationRow = memo(function ConversationRow(props: Props) {
                         label: locale.translate(`inbox.${name}`),
                     }))}
                     onAccessibilityAction={handleAccessibilityAction}
-                    onPress={() => onAction('open', conversation)}
+                    onPress={isSwiped ? undefined : () => onAction('open', conversation)}
                     onLongPress={isSwiped ? undefined : () => onAction('menu', conversation)}
                 >
                     <RowBody conversation={conversation} content={content} />
