@@ -8,28 +8,30 @@ export type ScrollTarget = {type: 'latest' | 'unread'} | {type: 'message'; seque
 
 const RETRY_DELAY_MS = 60;
 const MAX_RETRY_COUNT = 30;
-const HIGHLIGHT_DURATION_MS = 3000;
+/** Pages that arrive within this time shift the target's index, and the list scrolls to it again. */
+const HOLD_DURATION_MS = 3000;
 
 /** In an inverted list, 1 is the top of the viewport. */
 const VIEW_POSITIONS = {unread: 1, message: 0.5};
 
-function findTargetIndex(rows: ThreadRow[], target: ScrollTarget | null): number {
-    if (target?.type === 'message') {
+function findTargetIndex(rows: ThreadRow[], target: ScrollTarget): number {
+    if (target.type === 'message') {
         return rows.findIndex((row) => row.type === 'message' && row.message.sequence === target.sequence);
     }
-    return target?.type === 'unread' ? rows.findIndex((row) => row.type === 'unread') : -1;
+    return target.type === 'unread' ? rows.findIndex((row) => row.type === 'unread') : -1;
 }
 
-/** Brings the target's row into view and holds it there while pages load around it, until the user scrolls. */
+/** Brings the target's row into view. A message stays highlighted until the user scrolls. */
 export function useScrollTarget(
     listRef: RefObject<FlatList<ThreadRow> | null>,
     rows: ThreadRow[],
     target: ScrollTarget,
 ) {
-    const [finishedTarget, setFinishedTarget] = useState<ScrollTarget | null>(null);
+    const [releasedTarget, setReleasedTarget] = useState<ScrollTarget | null>(null);
+    const [settledTarget, setSettledTarget] = useState<ScrollTarget | null>(null);
     const hasFailedRef = useRef(false);
-    const targetIndex = findTargetIndex(rows, target === finishedTarget ? null : target);
-    const isFound = targetIndex >= 0;
+    const targetIndex = target === releasedTarget ? -1 : findTargetIndex(rows, target);
+    const isHolding = targetIndex >= 0 && target !== settledTarget;
 
     useEffect(() => {
         if (target.type === 'latest') {
@@ -38,7 +40,7 @@ export function useScrollTarget(
     }, [listRef, target]);
 
     useEffect(() => {
-        if (targetIndex < 0 || target.type === 'latest') {
+        if (!isHolding || target.type === 'latest') {
             return undefined;
         }
         const viewPosition = VIEW_POSITIONS[target.type];
@@ -53,17 +55,17 @@ export function useScrollTarget(
         }
         scrollToTarget(0);
         return () => clearTimeout(retryTimer);
-    }, [listRef, target, targetIndex]);
+    }, [isHolding, listRef, target, targetIndex]);
 
     useEffect(() => {
-        const timer = isFound ? setTimeout(() => setFinishedTarget(target), HIGHLIGHT_DURATION_MS) : undefined;
+        const timer = isHolding ? setTimeout(() => setSettledTarget(target), HOLD_DURATION_MS) : undefined;
         return () => clearTimeout(timer);
-    }, [isFound, target]);
+    }, [isHolding, target]);
 
     return {
         targetIndex,
         highlightedKey: target.type === 'message' ? rows[targetIndex]?.key : undefined,
-        releaseTarget: () => setFinishedTarget(target),
+        releaseTarget: () => setReleasedTarget(target),
         handleScrollFailure: ({index, averageItemLength}: {index: number; averageItemLength: number}) => {
             hasFailedRef.current = true;
             listRef.current?.scrollToOffset({offset: index * averageItemLength, animated: false});

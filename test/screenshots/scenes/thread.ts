@@ -114,7 +114,7 @@ export const SCENES = {
             await setMediaBehavior(workspace.workspaceId, {is_failing: true});
             await pressButton(translate('media.attach'));
             await page
-                .getByRole('button', {name: translate('media.files'), exact: true})
+                .getByRole('button', {name: translate('media.documents'), exact: true})
                 .last()
                 .click();
             await pressButton(translate('composer.send'));

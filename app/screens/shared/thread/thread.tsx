@@ -1,12 +1,12 @@
 import {useMemo, useState} from 'react';
-import {Linking} from 'react-native';
+import {Linking, StyleSheet, View} from 'react-native';
 
 import {EmptyState, OfflineState} from '@components/empty_state';
 import type {MessageContextValue} from '@components/message_list/message_context';
 import {MessageList} from '@components/message_list/message_list';
 import type {Participant} from '@components/message_list/thread_directory';
 import type {ThreadMessage} from '@components/message_list/thread_message';
-import {buildThreadRows, type UnreadRow} from '@components/message_list/thread_rows';
+import {buildThreadRows, type ThreadRow, type UnreadRow} from '@components/message_list/thread_rows';
 import {ThreadSkeleton} from '@components/message_list/thread_skeleton';
 import {useShowToast} from '@components/toast/toast_store';
 import {useLocale} from '@i18n/locale_context';
@@ -34,6 +34,14 @@ type Props = {
 
 /** A closed sheet keeps its subject, which it still shows while it slides away. */
 type SheetState = {isOpen: boolean} & ({message: ThreadMessage} | {phoneNumber: string});
+
+const styles = StyleSheet.create({fill: {flex: 1}});
+
+/** A message can be sent or fail while its sheet is open, which changes what the sheet offers. */
+function getCurrentMessage(rows: ThreadRow[], message: ThreadMessage): ThreadMessage {
+    const row = rows.find(({key}) => key === message.id);
+    return row?.type === 'message' ? row.message : message;
+}
 
 function useThreadRows({thread, pages: {messages, hasNewer}, unreadRow}: Props) {
     const {agentId} = useSession();
@@ -95,10 +103,15 @@ export function Thread(props: Props) {
         return <ThreadSkeleton />;
     }
     if (rows.length === 0) {
-        return pages.messages ? (
-            <EmptyState icon='message-text-outline' title={translate('thread.emptyTitle')} body={emptyBody} />
-        ) : (
-            <OfflineState />
+        // Without the wrapper, the state's own height would squeeze the composer while the keyboard is open.
+        return (
+            <View style={styles.fill}>
+                {pages.messages ? (
+                    <EmptyState icon='message-text-outline' title={translate('thread.emptyTitle')} body={emptyBody} />
+                ) : (
+                    <OfflineState />
+                )}
+            </View>
         );
     }
 
@@ -119,7 +132,13 @@ export function Thread(props: Props) {
                 onJumpToLatest={() => jumpTo(null)}
             />
             {sheet && 'message' in sheet ? (
-                <MessageSheet {...sheet} canQuote={canQuote} onAction={runAction} onClose={closeSheet} />
+                <MessageSheet
+                    isOpen={sheet.isOpen}
+                    message={getCurrentMessage(rows, sheet.message)}
+                    canQuote={canQuote}
+                    onAction={runAction}
+                    onClose={closeSheet}
+                />
             ) : null}
             {sheet && 'phoneNumber' in sheet ? <PhoneNumberSheet {...sheet} onClose={closeSheet} /> : null}
         </>
