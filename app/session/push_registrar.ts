@@ -110,26 +110,24 @@ export async function loadPushRegistrar(
         );
     }
 
-    return {
-        store,
+    /** Writes only what has changed. Never rejects: a failure shows in `store` until a later call succeeds. */
+    function syncRegistrations(channelName: string): Promise<void> {
+        lastSync = lastSync
+            .then(() => registerAccounts(channelName))
+            .catch(() => getSignedInAccounts().map(({id}) => id))
+            .then((failedAccountIds) => store.setState({failedAccountIds}));
+        return lastSync;
+    }
 
-        /** Writes only what has changed. Never rejects: a failure shows in `store` until a later call succeeds. */
-        syncRegistrations(channelName: string): Promise<void> {
-            lastSync = lastSync
-                .then(() => registerAccounts(channelName))
-                .catch(() => getSignedInAccounts().map(({id}) => id))
-                .then((failedAccountIds) => store.setState({failedAccountIds}));
-            return lastSync;
-        },
+    /** If the server cannot be told, the next sync invalidates the token and registers the other accounts anew. */
+    async function unregisterAccount(account: SavedAccount): Promise<void> {
+        removedAppNames.add(account.app_name);
+        const isDeleted = await deleteRegistration(account);
+        await updateState({
+            registrations: getOtherRegistrations(account),
+            is_token_obsolete: state.is_token_obsolete || !isDeleted,
+        });
+    }
 
-        /** If the server cannot be told, the next sync invalidates the token and registers the other accounts anew. */
-        async unregisterAccount(account: SavedAccount): Promise<void> {
-            removedAppNames.add(account.app_name);
-            const isDeleted = await deleteRegistration(account);
-            await updateState({
-                registrations: getOtherRegistrations(account),
-                is_token_obsolete: state.is_token_obsolete || !isDeleted,
-            });
-        },
-    };
+    return {store, syncRegistrations, unregisterAccount};
 }

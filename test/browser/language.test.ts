@@ -1,4 +1,5 @@
 import {LOCALES} from '@i18n/locale';
+import {getInitials} from '@utils/initials';
 
 import {createLogin, PASSWORD} from '../factories/login';
 import {createConversation, createWorkspace} from '../factories/workspace';
@@ -47,7 +48,7 @@ it.each([
         expect(await getScreenHalf(findTab('keypad'))).toBe(endSide);
         expect(await getScreenHalf(findText(translate('notifications.alwaysOn')))).toBe(endSide);
         await pressButton(translate('common.back'));
-        expect(await getScreenHalf(findText(/^NA$/))).toBe(startSide);
+        expect(await getScreenHalf(findText(new RegExp(`^${getInitials('Noura Al-Salem')}$`)))).toBe(startSide);
         await close();
     },
     SETUP_TIMEOUT_MS,

@@ -6,7 +6,7 @@ import {sendMemberMessage} from '@functions/member_messages/send_member_message'
 import {
     addAccount,
     assignNewConversation,
-    expectActiveAccount,
+    findActiveAccount,
     revokeSession,
     setAppState,
     waitForRegistration,
@@ -73,9 +73,9 @@ async function detectAlertBeforeNext(workspace, name) {
     return hasShown;
 }
 
-async function expectOpenConversation(contactName) {
+async function findConversationTitle(contactName) {
     await screen.findByLabelText('Message');
-    expect(await screen.findByRole('heading', {name: contactName})).toBeOnTheScreen();
+    return screen.findByRole('heading', {name: contactName});
 }
 
 describe('an in-app alert', () => {
@@ -115,7 +115,7 @@ describe('an in-app alert', () => {
 
         await pressButton(ASSIGNMENT_ALERT.name);
 
-        await expectOpenConversation('Noura Al-Salem');
+        expect(await findConversationTitle('Noura Al-Salem')).toBeOnTheScreen();
         expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
     });
 
@@ -162,7 +162,7 @@ describe('an in-app alert', () => {
 });
 
 describe('a tap on a push', () => {
-    it('starts the app in the conversation', async () => {
+    it('starts the app in the conversation, from which Back leads to the Inbox', async () => {
         const {workspace, device} = await launchAsOmar();
         await device.killApp();
         await assignNewConversation(workspace, workspace.agent);
@@ -171,7 +171,21 @@ describe('a tap on a push', () => {
         device.push.tapNotification(notification);
         device.launchApp();
 
-        await expectOpenConversation('Noura Al-Salem');
+        await findConversationTitle('Noura Al-Salem');
+        await pressButton('Back');
+        expect(await screen.findByRole('heading', {name: 'Inbox'})).toBeOnTheScreen();
+    });
+
+    it('starts the app in a member chat', async () => {
+        const {workspace, device} = await launchAsOmar();
+        await device.killApp();
+        await sendAsHuda(workspace, 'Can you take this one?');
+        const [notification] = await waitForShownNotifications(device);
+
+        device.push.tapNotification(notification);
+        device.launchApp();
+
+        expect(await screen.findByRole('heading', {name: 'Huda Zayed'})).toBeOnTheScreen();
     });
 
     it("switches to the push's account first", async () => {
@@ -180,8 +194,8 @@ describe('a tap on a push', () => {
         device.push.tapNotification(notification);
         device.launchApp();
 
-        await expectOpenConversation('Noura Al-Salem');
-        await expectActiveAccount(workspace.agent);
+        expect(await findConversationTitle('Noura Al-Salem')).toBeOnTheScreen();
+        expect(await findActiveAccount()).toHaveTextContent(/Omar Farouk/);
     });
 
     it("keeps the active account when the push's account is revoked", async () => {
@@ -192,7 +206,7 @@ describe('a tap on a push', () => {
         device.launchApp();
 
         expect(await screen.findByText(/^Couldn't switch to Omar Farouk/)).toBeOnTheScreen();
-        await expectActiveAccount(workspace.colleague);
+        expect(await findActiveAccount()).toHaveTextContent(/Huda Zayed/);
     });
 
     it('explains that its account is no longer on the device', async () => {

@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {
     addAccount,
-    expectActiveAccount,
+    findActiveAccount,
     openAccounts,
     revokeSession,
     signOut,
@@ -113,7 +113,7 @@ describe('Accounts', () => {
         await submitPassword();
 
         await screen.findByRole('tab', {name: 'Inbox', selected: true});
-        await expectActiveAccount(workspace.agent);
+        expect(await findActiveAccount()).toHaveTextContent(/Omar Farouk/);
     });
 
     it('removes an expired account, and replaces the token that still received its pushes', async () => {
@@ -134,7 +134,7 @@ describe('Accounts', () => {
 
         await pressButton(/Omar Farouk/);
 
-        await expectActiveAccount(workspace.agent);
+        expect(await findActiveAccount()).toHaveTextContent(/Omar Farouk/);
     });
 
     it('keeps one registration for each account when the token changes', async () => {

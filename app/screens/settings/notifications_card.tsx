@@ -1,4 +1,5 @@
 import {useSaveNotificationPrefs} from '@actions/use_save_notification_prefs';
+import {Icon} from '@components/icon';
 import {OptionRow} from '@components/option_row';
 import {Card} from '@components/row_group';
 import {SkeletonBlock} from '@components/skeleton';
@@ -30,8 +31,9 @@ function ConversationNotificationsCard() {
                     <OptionRow
                         key={name}
                         label={translate(`notifications.${name}`)}
-                        description={isOffline ? translate('common.offlineBody') : undefined}
-                        trailing={<SkeletonBlock {...TOGGLE_SIZE} />}
+                        trailing={
+                            isOffline ? <Icon name='cloud-off-outline' size={20} /> : <SkeletonBlock {...TOGGLE_SIZE} />
+                        }
                     />
                 ),
             )}

@@ -38,6 +38,21 @@ export const SCENES = {
             await preview.capture('settings_sign_out');
         },
     },
+    unsent: {
+        async run(preview) {
+            const {capture, findField, findText, openTab, pressButton, setOffline, translate} = preview;
+            await openTab('team');
+            await findText('Huda Zayed').waitFor();
+            await setOffline(true);
+            await pressButton('Huda Zayed');
+            await findField(translate('composer.inputLabel')).fill('Back in ten minutes');
+            await pressButton(translate('composer.send'));
+            await pressButton(translate('common.back'));
+            await openSettings(preview);
+            await pressButton(translate('settings.signOut'));
+            await capture('settings_sign_out_unsent');
+        },
+    },
     restricted: {
         login: 'restricted',
         async run(preview) {
