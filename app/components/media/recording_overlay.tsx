@@ -7,6 +7,7 @@ import {createStylesHook} from '@theme/theme_context';
 
 import {Icon} from '../icon';
 import {IconButton} from '../icon_button';
+import {KeyboardInset} from '../keyboard/keyboard_inset';
 import {Text} from '../text';
 import {Waveform, WAVEFORM_BAR_COUNT} from './waveform';
 
@@ -22,7 +23,7 @@ type Props = {
 const SILENCE = Array<number>(WAVEFORM_BAR_COUNT).fill(0);
 
 const useStyles = createStylesHook(({colors}) => ({
-    screen: {...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center'},
+    center: {flex: 1, alignItems: 'center', justifyContent: 'center'},
     modalScreen: {backgroundColor: colors.shadow},
     passiveScreen: {pointerEvents: 'none'},
     card: {
@@ -51,42 +52,53 @@ export function RecordingOverlay({mode, levels, durationSeconds, onSend, onDisca
         <View
             aria-modal={isHandsFree}
             onAccessibilityEscape={onDiscard}
-            style={[styles.screen, isHandsFree ? styles.modalScreen : styles.passiveScreen]}
+            style={[StyleSheet.absoluteFill, isHandsFree ? styles.modalScreen : styles.passiveScreen]}
         >
-            <View style={[styles.card, isCancelling && styles.cancellingCard]}>
-                <Icon name={isCancelling ? 'trash-can-outline' : 'microphone'} size={36} color='onPrimary' />
-                <Waveform levels={[...SILENCE, ...levels].slice(-WAVEFORM_BAR_COUNT)} color='onPrimary' />
-                <Text role='timer' weight='semibold' color='onPrimary' direction='ltr' style={styles.time}>
-                    {`${formatDuration(durationSeconds)} / ${formatDuration(MAX_VOICE_NOTE_SECONDS)}`}
-                </Text>
-                {durationSeconds >= MAX_VOICE_NOTE_SECONDS ? (
-                    <Text role='alert' aria-live='polite' size={13} weight='medium' color='onPrimary' align='center'>
-                        {translate('media.recordingFull')}
-                    </Text>
-                ) : null}
-                {isHandsFree ? (
-                    <View style={styles.buttons}>
-                        <IconButton
-                            {...buttonProps}
-                            icon='trash-can-outline'
-                            label={translate('media.discardRecording')}
-                            background='overlayFill'
-                            onPress={onDiscard}
-                        />
-                        <IconButton
-                            {...buttonProps}
-                            icon='send'
-                            label={translate('media.sendRecording')}
-                            background='primary'
-                            onPress={onSend}
-                        />
+            <KeyboardInset background='transparent'>
+                <View style={styles.center}>
+                    <View style={[styles.card, isCancelling && styles.cancellingCard]}>
+                        <Icon name={isCancelling ? 'trash-can-outline' : 'microphone'} size={36} color='onPrimary' />
+                        <Waveform levels={[...SILENCE, ...levels].slice(-WAVEFORM_BAR_COUNT)} color='onPrimary' />
+                        <Text role='timer' weight='semibold' color='onPrimary' direction='ltr' style={styles.time}>
+                            {`${formatDuration(durationSeconds)} / ${formatDuration(MAX_VOICE_NOTE_SECONDS)}`}
+                        </Text>
+                        {durationSeconds >= MAX_VOICE_NOTE_SECONDS ? (
+                            <Text
+                                role='alert'
+                                aria-live='polite'
+                                size={13}
+                                weight='medium'
+                                color='onPrimary'
+                                align='center'
+                            >
+                                {translate('media.recordingFull')}
+                            </Text>
+                        ) : null}
+                        {isHandsFree ? (
+                            <View style={styles.buttons}>
+                                <IconButton
+                                    {...buttonProps}
+                                    icon='trash-can-outline'
+                                    label={translate('media.discardRecording')}
+                                    background='overlayFill'
+                                    onPress={onDiscard}
+                                />
+                                <IconButton
+                                    {...buttonProps}
+                                    icon='send'
+                                    label={translate('media.sendRecording')}
+                                    background='primary'
+                                    onPress={onSend}
+                                />
+                            </View>
+                        ) : (
+                            <Text size={13} color={isCancelling ? 'onPrimary' : 'overlaySecondaryText'} align='center'>
+                                {translate(isCancelling ? 'media.releaseToCancel' : 'media.releaseToSend')}
+                            </Text>
+                        )}
                     </View>
-                ) : (
-                    <Text size={13} color={isCancelling ? 'onPrimary' : 'overlaySecondaryText'} align='center'>
-                        {translate(isCancelling ? 'media.releaseToCancel' : 'media.releaseToSend')}
-                    </Text>
-                )}
-            </View>
+                </View>
+            </KeyboardInset>
         </View>
     );
 }

@@ -26,6 +26,7 @@ export const media = {
     releaseToSend: {en: 'Release to send · Slide up to cancel', ar: 'أفلت للإرسال · اسحب لأعلى للإلغاء'},
     releaseToCancel: {en: 'Release to cancel', ar: 'أفلت للإلغاء'},
     recordingFull: {en: 'Time limit reached', ar: 'بلغت الحد الأقصى للمدة'},
+    unavailableInCall: {en: 'End the call to record or play audio', ar: 'أنهِ المكالمة لتسجيل الصوت أو تشغيله'},
     sendRecording: {en: 'Send voice note', ar: 'إرسال الرسالة الصوتية'},
     discardRecording: {en: 'Discard voice note', ar: 'حذف الرسالة الصوتية'},
     cameraDeniedTitle: {en: 'Allow camera access', ar: 'اسمح بالوصول إلى الكاميرا'},

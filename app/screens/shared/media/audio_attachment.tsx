@@ -5,6 +5,7 @@ import {VoiceNote} from '@components/media/voice_note';
 import {useShowError} from '@components/toast/toast_store';
 import {useFetchFileUri, type ShownAttachment} from '@queries/attachment_uris';
 
+import {useCallGuard} from './use_call_guard';
 import {useOnBlur} from './use_on_blur';
 import {usePlayback} from './use_playback';
 
@@ -24,7 +25,9 @@ export function AudioAttachment({attachment, ...props}: Props) {
     const speed = useStore(playback.store, (state) => state.speed);
     const track = {id, durationSeconds: attachment.duration_s ?? 0, fetchUri: () => fetchFileUri(attachment)};
 
-    useOnBlur(useCallback(() => playback.stopTrack(id), [playback, id]));
+    const stopTrack = useCallback(() => playback.stopTrack(id), [playback, id]);
+    const checkAudioAvailable = useCallGuard(stopTrack);
+    useOnBlur(stopTrack);
 
     return (
         <VoiceNote
@@ -34,8 +37,8 @@ export function AudioAttachment({attachment, ...props}: Props) {
             positionSeconds={activeTrack?.positionSeconds ?? 0}
             durationSeconds={(activeTrack ?? track).durationSeconds}
             speed={speed}
-            onToggle={() => void playback.toggleTrack(track).catch(showError)}
-            onSeek={(fraction) => void playback.seekTrack(track, fraction).catch(showError)}
+            onToggle={() => checkAudioAvailable() && void playback.toggleTrack(track).catch(showError)}
+            onSeek={(fraction) => checkAudioAvailable() && void playback.seekTrack(track, fraction).catch(showError)}
             onChangeSpeed={() => playback.selectNextSpeed()}
         />
     );

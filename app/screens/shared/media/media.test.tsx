@@ -8,7 +8,7 @@ import {launchSignedIn, pressButton} from '@test/app/user_actions';
 import {createAttachmentThread} from '@test/factories/attachment_thread';
 import {buildLocalFile} from '@test/factories/local_file';
 import {getChannelDeliveries} from '@test/factories/stand_in';
-import {getMessages} from '@test/factories/workspace';
+import {getMessages, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
 
 const PDF = {type: 'file', mime: 'application/pdf', file_name: 'فاتورة.pdf'};
@@ -18,7 +18,7 @@ async function openThread(files = []) {
     const device = await launchSignedIn(workspace, workspace.agent);
     fireEvent.press(await screen.findByText(conversation.contact_name));
     await screen.findByRole('button', {name: 'Attach'});
-    return {workspace, conversation, media: device.services.media};
+    return {workspace, conversation, media: device.services.media, phoneLine: device.phoneLine};
 }
 
 async function pickFrom(media, sourceLabel, result) {
@@ -139,6 +139,18 @@ describe('recording', () => {
         await pressButton('Send voice note');
 
         expect(await waitForDeliveries(workspace, 1)).toMatchObject([{channel: 'whatsapp'}]);
+    });
+
+    it('discards the voice note when a call comes in', async () => {
+        const {workspace, media, phoneLine} = await openThread();
+        await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});
+        await waitUntil(() => expect(phoneLine.status.lineState).toBe('connecting'));
+        phoneLine.connectLine();
+        await holdRecordButton(media);
+
+        phoneLine.receiveCall('0500000001');
+
+        await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
     });
 
     it('explains a denied microphone', async () => {

@@ -14,6 +14,7 @@ import {useServices} from '@services/services_context';
 import {HEADER_HEIGHT} from '@theme/dimensions';
 import {useBackKey} from '@utils/use_back_key';
 
+import {useCallGuard} from './use_call_guard';
 import {useOnBlur} from './use_on_blur';
 import {usePlayback} from './use_playback';
 
@@ -72,8 +73,10 @@ function VideoViewer(props: Props) {
     const query = usePlaybackUri(props.attachment);
     const {frameProps, setLoadState} = useViewerFrame(props, query);
     const handleReady = useCallback(() => setLoadState('ready'), [setLoadState]);
+    const {onClose} = props;
+    const checkAudioAvailable = useCallGuard(onClose);
 
-    useEffect(stopPlayback, [stopPlayback]);
+    useEffect(() => (checkAudioAvailable() ? stopPlayback() : onClose()), [checkAudioAvailable, stopPlayback, onClose]);
 
     return (
         <ViewerFrame {...frameProps}>

@@ -9,6 +9,7 @@ import {useLocale} from '@i18n/locale_context';
 import {useSession} from '@session/session_context';
 import {playLightHaptic} from '@utils/haptics';
 
+import {useCallGuard} from './use_call_guard';
 import {useOnBlur} from './use_on_blur';
 import {usePlayback} from './use_playback';
 import {createVoiceCapture} from './voice_capture';
@@ -29,7 +30,17 @@ export function useVoiceRecording({destination, onRecorded}: VoiceRecordingOptio
     const [isHandsFree, setIsHandsFree] = useState(false);
     const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
+    const discardRecording = useCallback(
+        () => void capture.discardCapture().catch(reportError),
+        [capture, reportError],
+    );
+    const checkAudioAvailable = useCallGuard(discardRecording);
+    useOnBlur(discardRecording);
+
     async function startRecording(mode: 'held' | 'hands_free'): Promise<void> {
+        if (!checkAudioAvailable()) {
+            return;
+        }
         playback.stopPlayback();
         playLightHaptic();
         setIsHandsFree(mode === 'hands_free');
@@ -51,16 +62,10 @@ export function useVoiceRecording({destination, onRecorded}: VoiceRecordingOptio
         if (file) {
             playLightHaptic();
             await onRecorded(await saveAttachment(file, destination));
-        } else if (!isHandsFree && !isPermissionDenied) {
+        } else if (!isHandsFree && !isPermissionDenied && checkAudioAvailable()) {
             showHint();
         }
     }
-
-    const discardRecording = useCallback(
-        () => void capture.discardCapture().catch(reportError),
-        [capture, reportError],
-    );
-    useOnBlur(discardRecording);
 
     return {
         ...useStore(capture.store),
