@@ -4,7 +4,7 @@ import type {Conversation} from '@domain/conversation';
 import {applyConversationChanges, type ChangeContext, type ConversationChange} from '@domain/conversation_changes';
 import {DomainError} from '@domain/errors';
 
-export type ChangeRequest = {
+type ChangeRequest = {
     conversationId: string;
     changes: readonly ConversationChange[];
     context: ChangeContext;
