@@ -119,5 +119,6 @@ module.exports = defineConfig([
     {
         files: TEST_FILES,
         extends: [jestPlugin.configs['flat/recommended']],
+        rules: {'jest/expect-expect': ['error', {assertFunctionNames: ['expect', 'expect*']}]},
     },
 ]);
