@@ -22,6 +22,10 @@ const openDevices = [];
 
 afterEach(async () => {
     for (const device of openDevices.splice(0)) {
+        // Deleting a Firebase app waits for its requests, which a stalled proxy would hold until their timeout.
+        if (device.proxy.getMode() === 'stalled') {
+            device.proxy.setMode('cut');
+        }
         await device.killApp();
         device.proxy.stopProxy();
     }
