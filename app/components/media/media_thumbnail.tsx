@@ -100,7 +100,6 @@ export function MediaThumbnail(props: Props) {
                     contentFit={isSticker ? 'contain' : 'cover'}
                     transition={ANIMATION_DURATION_MS}
                     style={StyleSheet.absoluteFill}
-                    testID='media.thumbnail'
                     onLoad={() => setIsLoaded(true)}
                     onError={onError}
                 />

@@ -21,7 +21,7 @@ export const media = {
     position: {en: 'Playback position', ar: 'موضع التشغيل'},
     speed: {en: 'Playback speed %{speed}', ar: 'سرعة التشغيل %{speed}'},
     record: {en: 'Record a voice note', ar: 'تسجيل رسالة صوتية'},
-    holdToRecord: {en: 'Hold the button to record', ar: 'اضغط مطولًا على الزر للتسجيل'},
+    holdToRecord: {en: 'Hold to record', ar: 'اضغط مطولًا على الزر للتسجيل'},
     recordHandsFree: {en: 'Record hands-free', ar: 'تسجيل دون ضغط'},
     releaseToSend: {en: 'Release to send · Slide up to cancel', ar: 'أفلت للإرسال · اسحب لأعلى للإلغاء'},
     releaseToCancel: {en: 'Release to cancel', ar: 'أفلت للإلغاء'},

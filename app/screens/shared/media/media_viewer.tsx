@@ -54,7 +54,6 @@ function PhotoViewer(props: Props) {
                     contentFit='contain'
                     allowDownscaling={false}
                     style={StyleSheet.absoluteFill}
-                    testID='media.viewer.photo'
                     onLoad={({source}) => {
                         setAspectRatio(source.width / source.height);
                         setLoadState('ready');
