@@ -1,3 +1,4 @@
+import type {LineCredentials} from '@domain/call_log';
 import type {CallEndReason, LineEvent, LineListener, LineState, LoadPhoneLine, PhoneLine} from '@services/phone_line';
 
 const STEP_DELAY_MS = 1200;
@@ -23,6 +24,7 @@ export function createFakePhoneLine({isAutomatic = true}: FakePhoneLineOptions =
     const sentTones: string[] = [];
     const status = {lineState: 'disconnected', hasCall: false, isMuted: false, isSpeakerEnabled: false, loadCount: 0};
     let isMicrophoneDenied = false;
+    let getLineCredentials: (() => Promise<LineCredentials>) | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function emitEvent(event: LineEvent) {
@@ -117,7 +119,8 @@ export function createFakePhoneLine({isAutomatic = true}: FakePhoneLineOptions =
         },
     };
 
-    const loadPhoneLine: LoadPhoneLine = () => {
+    const loadPhoneLine: LoadPhoneLine = (getCredentials) => {
+        getLineCredentials = getCredentials;
         status.loadCount += 1;
         return Promise.resolve(phoneLine);
     };
@@ -128,6 +131,8 @@ export function createFakePhoneLine({isAutomatic = true}: FakePhoneLineOptions =
         dialledNumbers,
         sentTones,
         connectLine: () => setLineState('connected'),
+        /** Asks the app for credentials, as the SIP line does before each registration. */
+        fetchCredentials: () => getLineCredentials?.(),
         failLine,
         receiveCall,
         startRinging,

@@ -62,10 +62,6 @@ export const calls = {
     minimize: {en: 'Minimise call', ar: 'تصغير المكالمة'},
     returnToCall: {en: 'Return to call', ar: 'العودة إلى المكالمة'},
     alreadyInCall: {en: 'End this call before starting another', ar: 'أنهِ هذه المكالمة قبل بدء أخرى'},
-    mediaUnavailable: {
-        en: 'Audio and video are available after the call',
-        ar: 'يتاح الصوت والفيديو بعد انتهاء المكالمة',
-    },
     notificationTitle: {en: 'Call in progress', ar: 'مكالمة جارية'},
     notificationBody: {en: 'Tap to return to Jawab', ar: 'اضغط للعودة إلى جواب'},
 } satisfies MessageCatalog;

@@ -47,6 +47,15 @@ describe('the phone line', () => {
         expect(await screen.findByText('Ext. 201 · Connecting…')).toBeOnTheScreen();
     });
 
+    it('tells the agent when the server has no credentials for the extension', async () => {
+        const {phoneLine} = await launchWithExtension();
+        await openTab('Keypad');
+
+        await expect(phoneLine.fetchCredentials()).rejects.toMatchObject({code: 'line_not_configured'});
+
+        expect(await screen.findByText('Ext. 201 · Not set up. Ask your admin')).toBeOnTheScreen();
+    });
+
     it('is loaded only when the account gets an extension', async () => {
         const workspace = await createWorkspace();
         const {phoneLine} = await launchSignedIn(workspace, workspace.agent);
