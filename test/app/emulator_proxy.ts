@@ -49,5 +49,5 @@ export async function startEmulatorProxy() {
         servers.forEach((server) => server.close());
     }
 
-    return {ports, setMode, blockService, stopProxy};
+    return {ports, getMode: () => mode, setMode, blockService, stopProxy};
 }
