@@ -11,15 +11,13 @@ import {MESSAGE_ACTIONS} from './message_actions';
 import {useMessageContext} from './message_context';
 import {getMessageActions, type ThreadMessage} from './thread_message';
 
-const ACTION_HIT_SLOP = {top: 8, bottom: 8};
-
 const styles = StyleSheet.create({
-    problem: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 6, paddingTop: 2},
-    reason: {flexDirection: 'row', flexShrink: 1, gap: 5, paddingVertical: 4},
+    problem: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -6},
+    reason: {flexDirection: 'row', flexShrink: 1, gap: 5, paddingVertical: 10},
     icon: {paddingTop: 2},
     reasonText: {flexShrink: 1},
     actions: {flexDirection: 'row', gap: 6},
-    action: {minWidth: MIN_TOUCH_TARGET, minHeight: 28, alignItems: 'center', justifyContent: 'center'},
+    action: {minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},
 });
 
 function describeProblem({delivery, failure_code: code, failureParams}: ThreadMessage, {translate}: Locale): string {
@@ -42,34 +40,36 @@ export function DeliveryProblem({message}: {message: ThreadMessage}) {
     const color = isUnconfirmed ? 'noteText' : 'error';
     const actions = getMessageActions(message, false).filter((action) => action !== 'copy');
     return (
-        <View style={styles.problem}>
-            <View style={styles.reason}>
-                <View style={styles.icon}>
-                    <Icon name={isUnconfirmed ? 'help-circle' : 'alert-circle'} size={15} color={color} />
+        <>
+            <View style={styles.problem}>
+                <View style={styles.reason}>
+                    <View style={styles.icon}>
+                        <Icon name={isUnconfirmed ? 'help-circle' : 'alert-circle'} size={15} color={color} />
+                    </View>
+                    <Text size={13} weight='medium' color={color} style={styles.reasonText}>
+                        {describeProblem(message, locale)}
+                    </Text>
                 </View>
-                <Text size={13} weight='medium' color={color} style={styles.reasonText}>
-                    {describeProblem(message, locale)}
-                </Text>
-            </View>
-            <View style={styles.actions}>
-                {actions.map((action) => (
-                    <Touchable
-                        key={action}
-                        hitSlop={ACTION_HIT_SLOP}
-                        onPress={() => onAction(action, message)}
-                        style={styles.action}
-                    >
-                        <Text size={13} weight='semibold' color={action === 'delete' ? 'secondaryText' : 'link'}>
-                            {translate(MESSAGE_ACTIONS[action].labelKey)}
-                        </Text>
-                    </Touchable>
-                ))}
+                <View style={styles.actions}>
+                    {actions.map((action) => (
+                        <Touchable
+                            key={action}
+
+                            onPress={() => onAction(action, message)}
+                            style={styles.action}
+                        >
+                            <Text size={13} weight='semibold' color={action === 'delete' ? 'secondaryText' : 'link'}>
+                                {translate(MESSAGE_ACTIONS[action].labelKey)}
+                            </Text>
+                        </Touchable>
+                    ))}
+                </View>
             </View>
             {isUnconfirmed ? (
                 <Text size={12} color='secondaryText' align='end'>
                     {translate('thread.unconfirmedExplanation')}
                 </Text>
             ) : null}
-        </View>
+        </>
     );
 }

@@ -37,14 +37,15 @@ const separatorRowsByMessage = new WeakMap<ThreadMessage, ThreadRow>();
 const contentRowsByMessage = new WeakMap<ThreadMessage, ThreadRow>();
 
 function mergeMessages({serverMessages, outboxMessages}: ThreadContents): ThreadMessage[] {
-    if (outboxMessages.length === 0) {
+    const lastSequence = serverMessages.at(-1)?.sequence ?? 0;
+    const pendingMessages = outboxMessages.filter(({sequence}) => sequence === null || sequence > lastSequence);
+    if (pendingMessages.length === 0) {
         return serverMessages;
     }
-    const lastSequence = serverMessages.at(-1)?.sequence ?? 0;
-    const serverIds = new Set(serverMessages.map(({id}) => id));
-    const isPending = ({id, sequence}: ThreadMessage) =>
-        !serverIds.has(id) && (sequence === null || sequence > lastSequence);
-    return serverMessages.concat(outboxMessages.filter(isPending));
+    // The listener can deliver the server's copy before the call that sent it returns.
+    const pendingMessagesById = new Map(pendingMessages.map((message) => [message.id, message]));
+    serverMessages.forEach(({id}) => pendingMessagesById.delete(id));
+    return serverMessages.concat(Array.from(pendingMessagesById.values()));
 }
 
 function findFirstUnreadMessage({serverMessages, unreadRow}: ThreadContents): ThreadMessage | undefined {

@@ -34,8 +34,8 @@ export const thread = {
     tooLargeForChannel: {en: 'This file is too large for the channel', ar: 'حجم الملف أكبر مما تقبله القناة'},
     unconfirmed: {en: 'Not confirmed', ar: 'لم يتأكد الإرسال'},
     unconfirmedExplanation: {
-        en: 'It may have arrived. If you retry, the customer could get it twice.',
-        ar: 'ربما وصلت. إن أعدت المحاولة فقد تصل إلى العميل مرتين.',
+        en: 'It may have arrived. A retry could send it twice.',
+        ar: 'ربما وصلت، وقد تصل مرتين إن أعدت المحاولة.',
     },
 
     messageOptions: {en: 'Message', ar: 'الرسالة'},

@@ -61,6 +61,18 @@ describe('paging', () => {
     });
 });
 
+it('catches up on resuming after the listener has died in the background', async () => {
+    const {device, workspace, conversation} = await launchThread(listQuestion);
+    await setAppState('background');
+    device.proxy.setMode('stalled');
+    await appendMessages(workspace, conversation, listNumberedMessages(3));
+    device.proxy.setMode('open');
+
+    await setAppState('active');
+
+    await expectLoadedRange(1, 4);
+});
+
 describe('rendering', () => {
     it('renders no bubble for a keystroke', async () => {
         await launchThread(() => listNumberedMessages(5));
