@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {useLocale} from '@i18n/locale_context';
@@ -15,19 +16,33 @@ type Props = {
     isError?: boolean;
 };
 
+/** The least height that the illustration and the title need, and what the other parts add to it. */
+const MIN_HEIGHTS = {base: 210, body: 30, action: 66};
+
 const styles = StyleSheet.create({
     content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24},
-    title: {marginTop: 16},
+    illustration: {marginBottom: 16},
     body: {maxWidth: 320},
     action: {marginTop: 12},
 });
 
 /** Fills its parent with an empty, error or no-access state. */
 export function EmptyState({icon, title, body, action, isError}: Props) {
+    // Above a small phone's keyboard, the illustration would push the text and the button out of view.
+    const [hasIllustration, setHasIllustration] = useState(true);
+    const minHeight = MIN_HEIGHTS.base + (body ? MIN_HEIGHTS.body : 0) + (action ? MIN_HEIGHTS.action : 0);
     return (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps='handled'>
-            <Illustration icon={icon} isError={isError} />
-            <Text role='heading' size={20} weight='semibold' color='title' align='center' style={styles.title}>
+        <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps='handled'
+            onLayout={({nativeEvent}) => setHasIllustration(nativeEvent.layout.height >= minHeight)}
+        >
+            {hasIllustration ? (
+                <View style={styles.illustration}>
+                    <Illustration icon={icon} isError={isError} />
+                </View>
+            ) : null}
+            <Text role='heading' size={20} weight='semibold' color='title' align='center'>
                 {title}
             </Text>
             {body ? (
