@@ -51,7 +51,7 @@ export function useUnreadCountsByChatId(): Map<string, number> {
     const readMarkers = useReadMarkers();
     return useMemo(() => {
         if (!readMarkers) {
-            return new Map();
+            return new Map<string, number>();
         }
         const readCountsByChatId = new Map(readMarkers.map((marker) => [marker.id, marker.read_count]));
         return new Map(

@@ -72,7 +72,7 @@ export const SCENES = {
             const {capture, findText, pressButton, translate} = preview;
             await openProfile(preview, 'zainab', 'Zainab Qureshi');
             await findText(translate('customers.noConversations')).waitFor();
-            await pressButton(`${translate('customers.emailAction')}, `);
+            await pressButton(`${translate('customers.emailAction')}, ${translate('tabs.unavailable')}`);
             await capture('customers_profile_sparse');
             await pressButton(translate('customers.messageAction'));
             await capture('customers_start_conversation');
