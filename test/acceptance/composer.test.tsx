@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
 
 import {findComposerInput, launchComposer, openConversation, sendText} from '../app/composer_actions';
 import {pressByRole} from '../app/user_actions';
@@ -67,16 +68,16 @@ describe('keyboard', () => {
         const {device} = await launchComposer(await createWorkspace());
         fireEvent(await findComposerInput(), 'focus');
         device.keyboard.emitHeight(300);
-        await waitForLayout({inset: 300, barHeight: 48});
+        await waitFor(() => expect(getLayout()).toEqual({inset: 300, barHeight: 48}));
         return device.keyboard;
     }
 
     /** `getByTestId` throws if a second inset would apply the offset again. */
-    function waitForLayout({inset, barHeight}) {
-        return waitFor(() => {
-            expect(screen.getByTestId('keyboard.inset')).toHaveAnimatedStyle({paddingBottom: inset});
-            expect(screen.getByTestId('bottom_bar')).toHaveAnimatedStyle({height: barHeight});
-        });
+    function getLayout() {
+        return {
+            inset: getAnimatedStyle(screen.getByTestId('keyboard.inset')).paddingBottom,
+            barHeight: getAnimatedStyle(screen.getByTestId('bottom_bar')).height,
+        };
     }
 
     it('check 12: the whole bar and the composer stay above the keyboard', async () => {
@@ -98,6 +99,6 @@ describe('keyboard', () => {
 
         keyboard.emitHeight(height, eventName);
 
-        await waitForLayout({inset: height, barHeight});
+        await waitFor(() => expect(getLayout()).toEqual({inset: height, barHeight}));
     });
 });

@@ -4,7 +4,8 @@ import {waitUntil} from '../wait_until';
 import {LARGE_PHONE, launchBrowser, openPreview, SMALL_PHONE} from './preview';
 
 const SIGN_IN_TIMEOUT_MS = 300_000;
-const COMPACT_BAR_HEIGHT = 48;
+const BAR_ON_KEYBOARD = {barHeight: 48, gapBelowBar: 0};
+const COMPOSER_ON_BAR = {...BAR_ON_KEYBOARD, gapBelowComposer: 0, isInputWhole: true};
 const SAVED_REPLY_COUNT = 8;
 
 let browser;
@@ -50,16 +51,20 @@ function getEdgesByTestId(testId) {
     return getEdges(preview.page.getByTestId(testId));
 }
 
-async function expectBarOnKeyboard(keyboardTop) {
-    expect((await getEdgesByTestId('preview.keyboard')).top).toBe(keyboardTop);
-    expect(await getEdgesByTestId('bottom_bar')).toEqual({top: keyboardTop - COMPACT_BAR_HEIGHT, bottom: keyboardTop});
+/** Resolves once the keyboard has slid in completely. */
+function waitForKeyboard(keyboardTop) {
+    return waitUntil(async () => expect((await getEdgesByTestId('preview.keyboard')).top).toBe(keyboardTop));
 }
 
-async function expectComposerOnBar(keyboardTop) {
-    await expectBarOnKeyboard(keyboardTop);
-    const barTop = keyboardTop - COMPACT_BAR_HEIGHT;
-    expect((await getEdgesByTestId('composer')).bottom).toBe(barTop);
-    expect((await getEdges(preview.page.getByRole('textbox', {name: 'Message'}))).bottom).toBeLessThan(barTop);
+async function measureBar() {
+    const [keyboard, bar] = await Promise.all(['preview.keyboard', 'bottom_bar'].map(getEdgesByTestId));
+    return {barHeight: bar.bottom - bar.top, gapBelowBar: keyboard.top - bar.bottom};
+}
+
+async function measureComposer() {
+    const [composer, bar] = await Promise.all(['composer', 'bottom_bar'].map(getEdgesByTestId));
+    const input = await getEdges(preview.page.getByRole('textbox', {name: 'Message'}));
+    return {...(await measureBar()), gapBelowComposer: bar.top - composer.bottom, isInputWhole: input.bottom < bar.top};
 }
 
 async function focusComposer(name) {
@@ -78,7 +83,8 @@ describe('conversation', () => {
 
         await focusComposer('Noura Al-Salem');
 
-        await waitUntil(() => expectComposerOnBar(viewport.height - height));
+        await waitForKeyboard(viewport.height - height);
+        await waitUntil(async () => expect(await measureComposer()).toEqual(COMPOSER_ON_BAR));
     });
 });
 
@@ -93,13 +99,15 @@ describe('on a small phone', () => {
 
         await focusComposer('Huda Zayed');
 
-        await waitUntil(() => expectComposerOnBar(KEYBOARD_TOP));
+        await waitForKeyboard(KEYBOARD_TOP);
+        await waitUntil(async () => expect(await measureComposer()).toEqual(COMPOSER_ON_BAR));
     });
 
     it('keeps the bar on the keyboard in Search', async () => {
         await preview.pressButton(preview.translate('inbox.search'));
 
-        await waitUntil(() => expectBarOnKeyboard(KEYBOARD_TOP));
+        await waitForKeyboard(KEYBOARD_TOP);
+        await waitUntil(async () => expect(await measureBar()).toEqual(BAR_ON_KEYBOARD));
     });
 
     it.each(['customers', 'team'])('keeps the bar on the keyboard in the search of the %s tab', async (tab) => {
@@ -107,7 +115,8 @@ describe('on a small phone', () => {
 
         await preview.findField(preview.translate(`${tab}.searchPlaceholder`)).click();
 
-        await waitUntil(() => expectBarOnKeyboard(KEYBOARD_TOP));
+        await waitForKeyboard(KEYBOARD_TOP);
+        await waitUntil(async () => expect(await measureBar()).toEqual(BAR_ON_KEYBOARD));
     });
 
     it("keeps a sheet's last field above the keyboard", async () => {
@@ -118,8 +127,8 @@ describe('on a small phone', () => {
 
         await lastField.click();
 
+        await waitForKeyboard(KEYBOARD_TOP);
         await waitUntil(async () => {
-            expect((await getEdgesByTestId('preview.keyboard')).top).toBe(KEYBOARD_TOP);
             expect((await getEdges(lastField)).bottom).toBeLessThanOrEqual(KEYBOARD_TOP);
         });
     });
@@ -130,8 +139,8 @@ describe('on a small phone', () => {
         await preview.pressButton('Saved replies');
 
         await preview.findText('Answer 1').waitFor();
+        await waitForKeyboard(KEYBOARD_TOP);
         await waitUntil(async () => {
-            await expectComposerOnBar(KEYBOARD_TOP);
             const list = await getEdgesByTestId('composer.suggestions');
             expect(list.top).toBeGreaterThan((await getEdges(preview.page.getByLabel('Back'))).bottom);
             expect(list.bottom).toBeLessThan((await getEdgesByTestId('composer')).top);

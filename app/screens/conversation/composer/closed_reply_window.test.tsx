@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {findComposerInput, launchComposer, sendText, waitForMessages} from '@test/app/composer_actions';
 import {pressButton, typeIntoField} from '@test/app/user_actions';
@@ -64,6 +64,16 @@ describe('WhatsApp templates', () => {
         await pressButton('Send template');
 
         expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+    });
+
+    it('keeps the variables after going back to the list', async () => {
+        await openTemplate();
+        await typeIntoField('Text for {{2}}', '48213');
+
+        fireEvent.press(screen.getAllByRole('button', {name: 'Back'}).at(-1));
+        await pressButton(/Order update/);
+
+        expect(await screen.findByLabelText('Text for {{2}}')).toHaveDisplayValue('48213');
     });
 
     it('sends the filled template', async () => {

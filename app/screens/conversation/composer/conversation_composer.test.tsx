@@ -27,10 +27,6 @@ async function launchWithGreeting(conversationOverrides = {}) {
     return {workspace, ...(await launchComposer(workspace, conversationOverrides))};
 }
 
-function waitForText(expectedText) {
-    return waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(expectedText));
-}
-
 describe('sending', () => {
     it('sends once for a double tap', async () => {
         const {workspace, conversation} = await launchInNewWorkspace();
@@ -40,7 +36,7 @@ describe('sending', () => {
         fireEvent.press(sendButton);
         fireEvent.press(sendButton);
 
-        await waitForText('');
+        await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
         await sendText('Second');
         expect(await waitForMessages(workspace, conversation, 2)).toMatchObject([{body: 'First'}, {body: 'Second'}]);
     });
@@ -52,7 +48,7 @@ describe('sending', () => {
         fireEvent.press(await screen.findByRole('button', {name: 'Send'}));
         fireEvent.changeText(screen.getByLabelText('Message'), 'First Sec');
 
-        await waitForText('Sec');
+        await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue('Sec'));
     });
 
     it('keeps the text and gives the reason when the disk is full', async () => {
@@ -168,7 +164,7 @@ describe('drafts', () => {
         await device.restartApp();
         await openConversation(conversation.contact_name);
 
-        await waitForText('Call the courier');
+        await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue('Call the courier'));
         expect(screen.getByRole('radio', {name: 'Note'})).toBeChecked();
     });
 
@@ -193,7 +189,9 @@ describe('saved replies', () => {
         await pressButton('Saved replies');
         await pressButton(/hello/);
 
-        await waitForText('أهلاً Hello Noura, this is Omar. Bye');
+        await waitFor(() =>
+            expect(screen.getByLabelText('Message')).toHaveDisplayValue('أهلاً Hello Noura, this is Omar. Bye'),
+        );
     });
 
     it('uses the new name of a renamed customer', async () => {
@@ -204,7 +202,7 @@ describe('saved replies', () => {
         await typeIntoField('Message', '/he');
         await pressButton(/llo/);
 
-        await waitForText('Hello Lina, this is Omar. ');
+        await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello Lina, this is Omar. '));
     });
 
     it('blocks sending while a variable is unfilled', async () => {

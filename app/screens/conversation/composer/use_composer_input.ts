@@ -62,12 +62,12 @@ export function useComposerInput({text, mode, quotedMessageId, onChangeText}: Op
         inputProps,
         token,
 
-        toggleTrigger(trigger: Trigger): void {
+        toggleTrigger: (trigger: Trigger) => {
             const isOpen = token?.trigger === trigger;
             applyEdit(isOpen ? removeToken(text, token) : insertTrigger(text, cursorIndex, trigger));
         },
 
-        insertSuggestion(replacement: string): void {
+        insertSuggestion: (replacement: string) => {
             if (token) {
                 applyEdit(replaceToken(text, token, replacement));
             }

@@ -58,12 +58,12 @@ export function useTemplateForm({isOpen, onClose, onSend}: Options) {
         isVariableMissing: (index: number) => formik.submitCount > 0 && normalizedVariables[index] === '',
         submitForm: () => formik.handleSubmit(),
 
-        selectTemplate(selectedTemplate: Template | null): void {
+        selectTemplate: (selectedTemplate: Template | null) => {
             const values = {template: selectedTemplate, variablesByTemplateId};
             formik.setFormikState((state) => ({...state, values, submitCount: 0}));
         },
 
-        setVariable(templateId: string, index: number, text: string): void {
+        setVariable: (templateId: string, index: number, text: string) => {
             const editedVariables = variables.map((value, valueIndex) => (valueIndex === index ? text : value));
             void formik.setValues({
                 template,
@@ -71,7 +71,7 @@ export function useTemplateForm({isOpen, onClose, onSend}: Options) {
             });
         },
 
-        dismissForm(): void {
+        dismissForm: () => {
             wasDismissedRef.current = true;
             onClose();
         },
