@@ -189,7 +189,7 @@ describe('a tap on a push', () => {
     });
 
     it("switches to the push's account first", async () => {
-        const {workspace, device, notification} = await closeWithNotificationForOmar();
+        const {device, notification} = await closeWithNotificationForOmar();
 
         device.push.tapNotification(notification);
         device.launchApp();

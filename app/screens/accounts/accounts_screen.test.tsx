@@ -107,7 +107,7 @@ describe('Accounts', () => {
     });
 
     it('signs in to an expired account with only its password', async () => {
-        const {workspace} = await launchWithExpiredAccount();
+        await launchWithExpiredAccount();
 
         await pressButton(/Session ended/);
         await submitPassword();
@@ -129,7 +129,7 @@ describe('Accounts', () => {
     });
 
     it('offers the remaining account on Sign-in after a sign-out', async () => {
-        const {workspace} = await launchWithTwoAccounts();
+        await launchWithTwoAccounts();
         await signOut();
 
         await pressButton(/Omar Farouk/);
