@@ -21,8 +21,7 @@ export async function requestSend(callFunction: CallFunction, message: OutboxMes
     return response.sequence;
 }
 
-export async function requestCancellation(callFunction: CallFunction, {client_id: clientId, thread}: OutboxMessage) {
-    const conversationId = thread.type === 'conversation' ? thread.id : null;
-    const {outcome} = await callFunction('cancelMessage', {conversation_id: conversationId, client_id: clientId});
+export async function requestCancellation(callFunction: CallFunction, {client_id: clientId}: OutboxMessage) {
+    const {outcome} = await callFunction('cancelMessage', {client_id: clientId});
     return outcome;
 }

@@ -13,8 +13,8 @@ beforeEach(async () => {
     conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
 });
 
-function requestCancellation({conversation_id, client_id}) {
-    return invokeAs(context, context.agent, cancelMessage, {conversation_id, client_id});
+function requestCancellation({client_id}) {
+    return invokeAs(context, context.agent, cancelMessage, {client_id});
 }
 
 it('blocks a message that arrives after its cancellation', async () => {

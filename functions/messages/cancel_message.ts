@@ -6,7 +6,7 @@ import {claimClientId, getClientIdClaim} from './client_id_claims';
 
 export const cancelMessage: Callable<'cancelMessage'> = {
     audience: 'staff',
-    requestSchema: object({conversation_id: documentIdSchema.nullable(), client_id: documentIdSchema}),
+    requestSchema: object({client_id: documentIdSchema}),
     handleRequest: (context, {client_id: clientId}) =>
         runOptimisticTransaction(context.firestore, async (batch) => {
             const claim = await getClientIdClaim(context, clientId);
