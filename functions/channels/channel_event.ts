@@ -32,7 +32,7 @@ export type DeliveryReceipt = {
     watermark: number | null;
 };
 
-type InboundReaction = {
+export type InboundReaction = {
     external_customer_id: string;
     /** The message that the customer reacted to. */
     external_id: string;

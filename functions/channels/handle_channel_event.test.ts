@@ -100,6 +100,17 @@ it.each([
     expect(await getMessage(context, reply)).toMatchObject({reaction: expected});
 });
 
+it.each([
+    ['a known customer', () => conversation],
+    ['a new customer', () => ({channel_id: 'whatsapp', external_customer_id: '966500000009'})],
+])('keeps the reaction of %s that arrives before its message', async (_, getCustomer) => {
+    await reportEvent(context, getCustomer(), {type: 'reaction', external_id: 'wamid.a/b', emoji: '👍'});
+
+    const conversationId = await reportMessage(context, getCustomer(), {external_id: 'wamid.a/b'});
+
+    expect(await getMessages(context, conversationId)).toMatchObject([{reaction: '👍'}]);
+});
+
 it('creates no conversation for a receipt from an unknown customer', async () => {
     const unknownCustomer = {channel_id: 'whatsapp', external_customer_id: '966500000009'};
 

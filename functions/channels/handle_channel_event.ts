@@ -4,12 +4,13 @@ import type {Message} from '@domain/message';
 import {documentIdSchema} from '../callable';
 import {getMessagesCollection} from '../collections';
 import {getCustomerConversationSnapshot} from '../conversations/conversation_lookup';
+import {applyPendingReaction, applyReaction} from '../messages/apply_reaction';
 import {applyReceipt, applyWatermark} from '../messages/apply_receipt';
 import {deferEventWhileSending, getDeferredEvents} from '../messages/deferred_events';
 import {findMessageByExternalId} from '../messages/message_queries';
 import {receiveMessage} from '../messages/receive_message';
 import type {WorkspaceContext} from '../services';
-import type {ChannelEvent} from './channel_event';
+import type {ChannelEvent, InboundMessage} from './channel_event';
 
 async function findReferencedMessage(
     context: WorkspaceContext,
@@ -24,17 +25,19 @@ async function findReferencedMessage(
     return message ?? findMessageByExternalId(context, conversationId, event.external_id);
 }
 
-async function applyToMessage(context: WorkspaceContext, message: Message, event: ChannelEvent): Promise<void> {
-    switch (event.type) {
-        case 'receipt':
-            return applyReceipt(context, message, event);
-        case 'message':
-            return applyReceipt(context, message, {...event, delivery: 'sent', failure_code: null, watermark: null});
-        case 'reaction':
-            await getMessagesCollection(context, message.conversation_id)
-                .doc(message.id)
-                .update({reaction: event.emoji});
+/** `reply` is the stored message that `echo` reports, if there is one. */
+async function applyEcho(
+    context: WorkspaceContext,
+    channel: Channel,
+    reply: Message | undefined,
+    echo: InboundMessage,
+): Promise<void> {
+    if (!reply) {
+        await receiveMessage(context, channel, echo);
+        return;
     }
+    await applyReceipt(context, reply, {...echo, delivery: 'sent', failure_code: null, watermark: null});
+    await applyPendingReaction(context, reply.conversation_id, echo.external_id);
 }
 
 /** Handles an echo, a receipt or a reaction: an event about a message that may have been sent from Jawab. */
@@ -54,13 +57,18 @@ async function handleReport(
         message ??= await findReferencedMessage(context, conversationId, event);
     }
 
-    if (message) {
-        await applyToMessage(context, message, event);
-    } else if (event.type === 'message') {
-        await receiveMessage(context, channel, event);
-    }
-    if (event.type === 'receipt' && watermark !== null) {
-        await applyWatermark(context, conversationId, event.delivery, watermark);
+    switch (event.type) {
+        case 'message':
+            return applyEcho(context, channel, message, event);
+        case 'reaction':
+            return applyReaction(context, conversationId, event);
+        case 'receipt':
+            if (message) {
+                await applyReceipt(context, message, event);
+            }
+            if (watermark !== null) {
+                await applyWatermark(context, conversationId, event.delivery, watermark);
+            }
     }
 }
 
@@ -74,11 +82,11 @@ export async function handleChannelEvent(
         return receiveMessage(context, channel, event);
     }
     const snapshot = await getCustomerConversationSnapshot(context, channel.id, event.external_customer_id);
-    if (!snapshot.exists) {
-        return event.type === 'message' ? receiveMessage(context, channel, event) : null;
+    if (!snapshot.exists && event.type === 'message') {
+        return receiveMessage(context, channel, event);
     }
     await handleReport(context, channel, snapshot.id, event);
-    return snapshot.id;
+    return snapshot.exists ? snapshot.id : null;
 }
 
 export async function replayDeferredEvents(context: WorkspaceContext, conversationId: string): Promise<void> {

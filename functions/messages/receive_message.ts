@@ -14,6 +14,7 @@ import {appendMessage, beginUpdate, saveConversation, type NewMessage} from '../
 import {reopenConversation} from '../conversations/reopen_conversation';
 import {runOptimisticTransaction} from '../optimistic_transaction';
 import type {WorkspaceContext} from '../services';
+import {applyPendingReaction} from './apply_reaction';
 import {findMessageByExternalId} from './message_queries';
 
 type PendingAttachment = {attachment: Attachment; source: string};
@@ -59,8 +60,7 @@ async function buildMessage(
     };
 }
 
-/** Stores a message from a channel, once however often it is reported. Resolves to the conversation's id. */
-export function receiveMessage(context: WorkspaceContext, channel: Channel, reported: InboundMessage): Promise<string> {
+function storeMessage(context: WorkspaceContext, channel: Channel, reported: InboundMessage): Promise<Conversation> {
     // A send time in the future would extend the reply window and pin the row to the top of the Inbox.
     const inbound = {...reported, sent_at: Math.min(reported.sent_at, context.getCurrentTime())};
     const pendingAttachments = inbound.attachments.map((attachment) => buildPendingAttachment(channel, attachment));
@@ -69,10 +69,11 @@ export function receiveMessage(context: WorkspaceContext, channel: Channel, repo
     return runOptimisticTransaction(context.firestore, async (batch) => {
         // Read before the duplicate check, so that a duplicate stored after that check fails the precondition.
         const snapshot = await getCustomerConversationSnapshot(context, channel.id, inbound.external_customer_id);
-        if (snapshot.exists && (await findMessageByExternalId(context, snapshot.id, inbound.external_id))) {
-            return snapshot.id;
+        const stored = snapshot.data();
+        if (stored && (await findMessageByExternalId(context, stored.id, inbound.external_id))) {
+            return stored;
         }
-        const conversation = snapshot.data() ?? (await buildFirstConversation(context, channel, inbound, snapshot.id));
+        const conversation = stored ?? (await buildFirstConversation(context, channel, inbound, snapshot.id));
         const message = await buildMessage(context, conversation, inbound, attachments);
 
         let update = appendMessage(beginUpdate(conversation), message);
@@ -86,6 +87,17 @@ export function receiveMessage(context: WorkspaceContext, channel: Channel, repo
             const record = {...attachment, conversation_id: conversation.id, message_id: message.id, source};
             batch.create(getCollection(context, 'attachments').doc(attachment.id), record);
         }
-        return conversation.id;
+        return update.conversation;
     });
+}
+
+/** Stores a message from a channel, once however often it is reported. Resolves to the conversation's id. */
+export async function receiveMessage(
+    context: WorkspaceContext,
+    channel: Channel,
+    inbound: InboundMessage,
+): Promise<string> {
+    const conversation = await storeMessage(context, channel, inbound);
+    await applyPendingReaction(context, conversation.id, inbound.external_id);
+    return conversation.id;
 }
