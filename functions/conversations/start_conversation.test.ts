@@ -85,6 +85,18 @@ it('refuses an agent while a colleague holds the conversation', async () => {
     await expect(call).rejects.toMatchObject({code: 'already_assigned'});
 });
 
+it("sends to the contact's corrected number, not to the number of the earlier conversation", async () => {
+    const conversation = await createConversation(context, {
+        external_customer_id: '966500000001',
+        contact_phone: '+966500000002',
+    });
+    const request = await createStartRequest(conversation.contact_id);
+
+    const {conversation_id: id} = await invokeAs(context, context.agent, startConversation, request);
+
+    expect(await getConversation(context, {id})).toMatchObject({external_customer_id: '966500000002'});
+});
+
 it('refuses a contact who has no phone number', async () => {
     const contact = await createContactWithPhone(null);
 

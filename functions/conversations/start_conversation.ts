@@ -1,11 +1,13 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
 import {object} from 'yup';
 
+import type {Contact} from '@domain/contact';
 import type {Conversation} from '@domain/conversation';
 import {DomainError} from '@domain/errors';
 import {canReadConversation} from '@domain/permissions';
 
 import {documentIdSchema, type Callable, type CallerContext} from '../callable';
+import {getWhatsAppCustomerId, getWhatsAppPhoneNumber} from '../channels/meta/whatsapp_customer_id';
 import {getCollection} from '../collections';
 import {appendReply} from '../messages/agent_reply';
 import {claimClientId, getAcceptedSequence} from '../messages/client_id_claims';
@@ -15,31 +17,36 @@ import {applyChanges} from './apply_changes';
 import {buildNewConversation, getCustomerConversationSnapshot} from './conversation_lookup';
 import {beginUpdate, saveConversation} from './conversation_update';
 
+/** False for a conversation with a number that the contact no longer has, which may be another person's. */
+function isAddressedTo(contact: Contact, {external_customer_id: customerId}: Conversation): boolean {
+    const phone = getWhatsAppPhoneNumber(customerId);
+    return phone === null || contact.phone === null || phone === contact.phone;
+}
+
 /** The contact's conversation on the channel; a new one, not yet stored, if there is none. */
 async function getContactConversation(
     context: CallerContext,
     contactId: string,
     channelId: string,
 ): Promise<{snapshot: DocumentSnapshot<Conversation>; conversation: Conversation}> {
-    const {docs} = await getCollection(context, 'conversations')
-        .where('channel_id', '==', channelId)
-        .where('contact_id', '==', contactId)
-        .limit(1)
-        .get();
-    if (docs[0]) {
-        return {snapshot: docs[0], conversation: docs[0].data()};
-    }
-
     const contact = (await getCollection(context, 'contacts').doc(contactId).get()).data();
     const channel = (await getCollection(context, 'channels').doc(channelId).get()).data();
     if (!contact || !channel) {
         throw new DomainError('not_found', `contact (${contactId}) or channel (${channelId}) does not exist`);
     }
+    const {docs} = await getCollection(context, 'conversations')
+        .where('channel_id', '==', channelId)
+        .where('contact_id', '==', contactId)
+        .get();
+    const existing = docs.find((candidate) => isAddressedTo(contact, candidate.data()));
+    if (existing) {
+        return {snapshot: existing, conversation: existing.data()};
+    }
+
     if (contact.phone === null) {
         throw new DomainError('customer_unreachable', `contact (${contactId}) has no phone number`);
     }
-    // WhatsApp identifies a customer by the E.164 number without its plus sign.
-    const externalCustomerId = contact.phone.slice(1);
+    const externalCustomerId = getWhatsAppCustomerId(contact.phone);
     const snapshot = await getCustomerConversationSnapshot(context, channelId, externalCustomerId);
     const fields = {id: snapshot.id, external_customer_id: externalCustomerId, created_at: context.getCurrentTime()};
     return {snapshot, conversation: snapshot.data() ?? buildNewConversation(channel, contact, fields)};

@@ -1,26 +1,27 @@
 import {array, object, string} from 'yup';
 
 import {DomainError} from '@domain/errors';
+import {normalizeTemplateVariable} from '@domain/template_variables';
 
 import type {ChannelConnector, OutboundMessage} from '../channel_connector';
 import {matchesSchema, normalizeMime} from '../event_fields';
 import {downloadMetaFile, getAuthorizationHeaders, getGraphNode, postGraphMessage, type GraphApi} from './graph_api';
+import {getWhatsAppPhoneNumber} from './whatsapp_customer_id';
 
 const MEDIA_LOOKUP_TIMEOUT_MS = 15_000;
 
 const sendResponseSchema = object({messages: array(object({id: string().required()})).required()}).required();
 const mediaResponseSchema = object({url: string().required(), mime_type: string()}).required();
 
-/** A customer is a phone number, or a business-scoped user id such as `SA.1349` where the number is hidden. */
 function buildRecipient(customerId: string) {
     // Without the plus sign, WhatsApp can prepend the company's own country code.
-    return /^\d+$/.test(customerId) ? {to: `+${customerId}`} : {recipient: customerId};
+    const phone = getWhatsAppPhoneNumber(customerId);
+    return phone ? {to: phone} : {recipient: customerId};
 }
 
 function buildContent({body, attachment, template}: OutboundMessage) {
     if (template) {
-        // WhatsApp refuses a parameter that holds a line break, a tab or a run of spaces.
-        const parameters = template.variables.map((text) => ({type: 'text', text: text.replace(/\s+/g, ' ').trim()}));
+        const parameters = template.variables.map((text) => ({type: 'text', text: normalizeTemplateVariable(text)}));
         const components = parameters.length > 0 ? [{type: 'body', parameters}] : [];
         return {type: 'template', template: {name: template.name, language: {code: template.language}, components}};
     }

@@ -11,6 +11,7 @@ import {
 } from '../event_fields';
 import type {AccountEvents} from './account_events';
 import {findFailureReason} from './graph_errors';
+import {getWhatsAppPhoneNumber} from './whatsapp_customer_id';
 import {parseWhatsAppMessageParts} from './whatsapp_message_parts';
 
 const DELIVERIES_BY_STATUS = new Map<string, DeliveryReceipt['delivery']>([
@@ -79,7 +80,7 @@ function identifyCustomer(message: InferType<typeof messageSchema>, contacts: Co
         return null;
     }
     const profile = contacts.find((contact) => contact.wa_id === id || contact.user_id === id)?.profile;
-    return {id, name: profile?.name || profile?.username || null, phone: /^\d+$/.test(id) ? `+${id}` : null};
+    return {id, name: profile?.name || profile?.username || null, phone: getWhatsAppPhoneNumber(id)};
 }
 
 function parseMessage(message: unknown, contacts: Contact[], isEcho: boolean): ChannelEvent | null {
