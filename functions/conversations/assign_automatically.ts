@@ -45,3 +45,8 @@ export async function assignAutomatically(
     const assigneeId = team?.auto_assign ? await selectAssigneeId(context, team) : undefined;
     return assigneeId ? setAssignee(update, assigneeId, {actorId: null, now: context.getCurrentTime()}) : update;
 }
+
+/** Takes the conversation from its agent, and offers it to its team. */
+export function releaseAssignee(context: AssignmentContext, update: ConversationUpdate): Promise<ConversationUpdate> {
+    return assignAutomatically(context, setAssignee(update, null, {actorId: null, now: context.getCurrentTime()}));
+}

@@ -1,8 +1,8 @@
 import {getCollection} from '../collections';
 import {runOptimisticTransaction} from '../optimistic_transaction';
-import {assignAutomatically, type AssignmentContext} from './assign_automatically';
+import {releaseAssignee, type AssignmentContext} from './assign_automatically';
 import {getConversationSnapshot} from './conversation_lookup';
-import {beginUpdate, saveConversation, setAssignee} from './conversation_update';
+import {beginUpdate, saveConversation} from './conversation_update';
 
 function releaseConversation(context: AssignmentContext, conversationId: string, agentId: string): Promise<void> {
     return runOptimisticTransaction(context.firestore, async (batch) => {
@@ -11,8 +11,7 @@ function releaseConversation(context: AssignmentContext, conversationId: string,
         if (conversation?.assignee_agent_id !== agentId) {
             return;
         }
-        const released = setAssignee(beginUpdate(conversation), null, {actorId: null, now: context.getCurrentTime()});
-        saveConversation(batch, context, snapshot, await assignAutomatically(context, released));
+        saveConversation(batch, context, snapshot, await releaseAssignee(context, beginUpdate(conversation)));
     });
 }
 

@@ -1,7 +1,7 @@
 import {getCollection} from '../collections';
 import type {WorkspaceContext} from '../services';
-import {assignAutomatically, isAvailable} from './assign_automatically';
-import {appendSystemLine, setAssignee, setFields, type ConversationUpdate} from './conversation_update';
+import {assignAutomatically, isAvailable, releaseAssignee} from './assign_automatically';
+import {appendSystemLine, setFields, type ConversationUpdate} from './conversation_update';
 
 /** What a customer's message does to a pending, snoozed or resolved conversation. */
 export async function reopenConversation(
@@ -22,7 +22,5 @@ export async function reopenConversation(
         return assignAutomatically(context, reopened);
     }
     const assignee = (await getCollection(context, 'agents').doc(assigneeId).get()).data();
-    return assignee && isAvailable(assignee)
-        ? reopened
-        : assignAutomatically(context, setAssignee(reopened, null, origin));
+    return assignee && isAvailable(assignee) ? reopened : releaseAssignee(context, reopened);
 }
