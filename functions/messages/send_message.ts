@@ -36,7 +36,9 @@ async function getQuote(context: CallerContext, request: SendMessageRequest): Pr
     }
     const messages = getMessagesCollection(context, request.conversation_id);
     const quoted = (await messages.doc(request.quoted_message_id).get()).data();
-    return quoted ? buildMessagePreview(quoted) : null;
+    // The customer never sees a note, so a reply must not appear to quote one.
+    const isNoteInReply = request.kind === 'reply' && quoted?.kind === 'note';
+    return quoted && !isNoteInReply ? buildMessagePreview(quoted) : null;
 }
 
 async function buildMessageFields(
