@@ -82,6 +82,17 @@ it('delivers a reply whose trigger never ran', async () => {
     expect(await getMessage(context, reply)).toMatchObject({delivery: 'sent'});
 });
 
+it('calls a rate-limited channel once, however many replies wait in the conversation', async () => {
+    context.connector.sendMessage.mockResolvedValue({outcome: 'retryable', code: 'channel_rate_limited'});
+    for (const body of ['First', 'Second', 'Third']) {
+        await sendAgentMessage(context, conversation, {body});
+    }
+
+    await runMinuteTasks(context);
+
+    expect(getDeliveredBodies(context)).toEqual(['First']);
+});
+
 it.each([
     [1, ['sending', 'sending'], []],
     [3, ['unconfirmed', 'sent'], ['Second']],

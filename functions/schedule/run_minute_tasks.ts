@@ -9,22 +9,24 @@ export const PAGE_SIZE = 25;
 
 type ConversationTask = (context: WorkspaceContext, conversationId: string) => Promise<void>;
 
-/** Runs `task` for the conversation of each document of `query`. A failure is rethrown after the last page. */
+/** Runs `task` once for each conversation that a document of `query` belongs to. A failure is rethrown after the last page. */
 async function runForEachConversation(services: ServerServices, query: Query, task: ConversationTask): Promise<void> {
-    const startedTasks: Promise<void>[] = [];
+    const tasksByConversation = new Map<string, Promise<void>>();
     let pageQuery: Query | null = query.limit(PAGE_SIZE);
     while (pageQuery) {
         const {docs}: QuerySnapshot = await pageQuery.get();
-        const pageTasks = docs.map(({ref}) => {
+        for (const {ref} of docs) {
             // workspaces/{workspace_id}/conversations/{conversation_id}[/messages/{message_id}]
             const [, workspaceId = '', , conversationId = ''] = ref.path.split('/');
-            return task({...services, workspaceId}, conversationId);
-        });
-        await Promise.allSettled(pageTasks);
-        startedTasks.push(...pageTasks);
+            const key = `${workspaceId}/${conversationId}`;
+            if (!tasksByConversation.has(key)) {
+                tasksByConversation.set(key, task({...services, workspaceId}, conversationId));
+            }
+        }
+        await Promise.allSettled(tasksByConversation.values());
         pageQuery = docs.length === PAGE_SIZE ? query.startAfter(docs.at(-1)).limit(PAGE_SIZE) : null;
     }
-    await runIndependently(startedTasks);
+    await runIndependently([...tasksByConversation.values()]);
 }
 
 /** In every workspace: ends the snoozes that are due, delivers unclaimed replies and gives up expired claims. */
