@@ -96,6 +96,7 @@ module.exports = defineConfig([
                     paths: [
                         {name: 'react-native', importNames: ['Text'], message: 'Use @components/text.'},
                         {name: 'date-fns', message: 'Import one function by path; Metro bundles the whole index.'},
+                        {name: 'date-fns-tz', message: 'Import one function by path; Metro bundles the whole index.'},
                     ],
                     patterns: ['@react-native-firebase/*', 'node:*'],
                 },

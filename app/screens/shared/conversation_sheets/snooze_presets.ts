@@ -1,4 +1,5 @@
-import {fromZonedTime, toZonedTime} from 'date-fns-tz';
+import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
 import {addDays} from 'date-fns/addDays';
 import {addHours} from 'date-fns/addHours';
 import {format} from 'date-fns/format';
