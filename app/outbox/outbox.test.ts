@@ -65,6 +65,41 @@ it('does not let one conversation block another', async () => {
     expect(getSentBodies()).toEqual(['text']);
 });
 
+it('sends the next message at once when a slow photo is deleted', async () => {
+    const {outbox, mediaStore, enqueuePhoto, enqueueText, getMessages, getSentBodies} = startOutbox();
+    mediaStore.upload.mockReturnValue(new Promise(() => undefined));
+    await enqueuePhoto();
+    await enqueueText('text');
+
+    await outbox.deleteMessage(getMessages()[0].client_id);
+    await advanceTime();
+
+    expect(getSentBodies()).toEqual(['text']);
+});
+
+it('uploads a photo that was queued before a restart', async () => {
+    const {keyValueStore, enqueuePhoto, getMessages} = startOutbox({isOnline: false});
+    await enqueuePhoto();
+
+    const {mediaStore} = startOutbox({keyValueStore});
+    await advanceTime();
+
+    expect(mediaStore.upload).toHaveBeenCalledWith(getMessages()[0].attachment, expect.any(Function));
+});
+
+it('reports that a message deleted during its request was already sent', async () => {
+    const {outbox, callFunction, onError, enqueueText, getMessages} = startOutbox();
+    callFunction.mockImplementation(
+        () => new Promise((resolve) => setTimeout(resolve, 1000, {sequence: 1, outcome: 'already_sent'})),
+    );
+    await enqueueText('deleted too late');
+
+    await outbox.deleteMessage(getMessages()[0].client_id);
+    await advanceTime(2000);
+
+    expect(onError).toHaveBeenCalledWith(expect.objectContaining({code: 'message_already_sent'}));
+});
+
 it('marks a refused message failed and sends the next one', async () => {
     const {callFunction, enqueueText, getMessages} = startOutbox();
     callFunction.mockRejectedValueOnce(new DomainError('reply_window_closed', 'closed'));

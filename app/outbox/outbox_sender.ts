@@ -1,3 +1,4 @@
+import type {AttachmentMetadata} from '@domain/attachment';
 import type {CallFunction} from '@domain/callables';
 import {DomainError, getErrorCode, type ErrorCode} from '@domain/errors';
 import type {NetworkMonitor} from '@services/app_services';
@@ -37,12 +38,21 @@ export function createOutboxSender(
 
     const isSending = (clientId: string) => queue.findMessage(clientId)?.state === 'sending';
 
+    /** An upload cannot be aborted, so this resolves early when its message is deleted, to unblock the thread. */
+    function uploadAttachment(clientId: string, attachment: AttachmentMetadata): Promise<unknown> {
+        const file = queuedFiles.getFile(accountId, attachment);
+        const reportProgress = (fraction: number) => isSending(clientId) && queue.setUploadProgress(clientId, fraction);
+        return new Promise((resolve, reject) => {
+            const unsubscribe = queue.store.subscribe(() => !isSending(clientId) && resolve(undefined));
+            void mediaStore.upload(file, reportProgress).then(resolve, reject).finally(unsubscribe);
+        });
+    }
+
     async function sendMessage(message: OutboxMessage): Promise<void> {
         const clientId = message.client_id;
         queue.updateMessage(clientId, {state: 'sending'});
         if (message.attachment) {
-            const file = queuedFiles.getFile(accountId, message.attachment);
-            await mediaStore.upload(file, (fraction) => queue.setUploadProgress(clientId, fraction));
+            await uploadAttachment(clientId, message.attachment);
         }
         if (!isRunning) {
             throw new DomainError('session_expired', `outbox stopped during the upload of message (${clientId})`);

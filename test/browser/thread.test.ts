@@ -84,10 +84,13 @@ it('scrolls to the end on sending', async () => {
     await expectInView(getBubble('On its way'));
 });
 
-it('opens at the unread line when the unread messages do not fit', async () => {
-    await openThread('Priya Nair', listNumberedMessages(MESSAGE_COUNT), {unread_count: 14});
+it.each([
+    ['do not fit', 'Priya Nair', 14],
+    ['begin on an older page', 'Yusuf Bakr', 55],
+])('opens at the unread line when the unread messages %s', async (_title, customerName, unreadCount) => {
+    await openThread(customerName, listNumberedMessages(unreadCount + 2), {unread_count: unreadCount});
 
-    await expectInView(getList().getByText('14 new messages'));
+    await expectInView(getList().getByText(`${unreadCount} new messages`));
 });
 
 it('jumps from a quote to an original on an older page', async () => {

@@ -35,10 +35,10 @@ function describeProblem({delivery, failure_code: code, failureParams}: ThreadMe
 export function DeliveryProblem({message}: {message: ThreadMessage}) {
     const locale = useLocale();
     const {translate} = locale;
-    const {onAction} = useMessageContext();
+    const {capabilities, onAction} = useMessageContext();
     const isUnconfirmed = message.delivery === 'unconfirmed';
     const color = isUnconfirmed ? 'noteText' : 'error';
-    const actions = getMessageActions(message, false).filter((action) => action !== 'copy');
+    const actions = getMessageActions(message, capabilities).filter((action) => action !== 'copy');
     return (
         <>
             <View style={styles.problem}>
@@ -52,12 +52,7 @@ export function DeliveryProblem({message}: {message: ThreadMessage}) {
                 </View>
                 <View style={styles.actions}>
                     {actions.map((action) => (
-                        <Touchable
-                            key={action}
-
-                            onPress={() => onAction(action, message)}
-                            style={styles.action}
-                        >
+                        <Touchable key={action} onPress={() => onAction(action, message)} style={styles.action}>
                             <Text size={13} weight='semibold' color={action === 'delete' ? 'secondaryText' : 'link'}>
                                 {translate(MESSAGE_ACTIONS[action].labelKey)}
                             </Text>

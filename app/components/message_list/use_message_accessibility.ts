@@ -12,8 +12,8 @@ import {getMessageActions, getMessageStatus, type ThreadMessage} from './thread_
 export function useMessageAccessibility(message: ThreadMessage): AccessibilityProps {
     const locale = useLocale();
     const {translate} = locale;
-    const {directory, canQuote, onAction} = useMessageContext();
-    const actions = getMessageActions(message, canQuote);
+    const {directory, capabilities, onAction} = useMessageContext();
+    const actions = getMessageActions(message, capabilities);
     const status = getMessageStatus(message);
     const labelParts = [
         getAuthor(message, directory, locale).name,

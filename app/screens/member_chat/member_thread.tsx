@@ -37,6 +37,7 @@ export function MemberThread({member}: {member: Agent}) {
                 contact={{name: member.name, imageUrl: member.avatar_url}}
                 pages={{...pages, messages}}
                 unreadRow={unreadRow}
+                canReply={member.is_active}
                 emptyBody={
                     member.is_active
                         ? translate('thread.emptyMemberChatBody', {name: getFirstName(member.name)})

@@ -2,12 +2,14 @@ import {useMemo} from 'react';
 
 import {useMarkConversationRead} from '@actions/use_mark_conversation_read';
 import type {Conversation} from '@domain/conversation';
+import {getReplyWindowRemainingMs} from '@domain/reply_window';
 import {useLocale} from '@i18n/locale_context';
 import {getConversationThreadSource} from '@queries/thread/thread_sources';
 import {useThreadMessages} from '@queries/thread/use_thread_messages';
 import {Thread} from '@screens/shared/thread/thread';
 import {useUnreadMessages} from '@screens/shared/thread/use_unread_messages';
 import {useSession} from '@session/session_context';
+import {useCurrentTime} from '@utils/use_current_time';
 
 type Props = {conversationId: string; conversation: Conversation | undefined; focusedSequence: number | undefined};
 
@@ -17,6 +19,7 @@ function ConversationMessages({conversationId, conversation, focusedSequence}: P
     const source = useMemo(() => getConversationThreadSource(session, conversationId), [session, conversationId]);
     const pages = useThreadMessages(source, focusedSequence);
     const markConversationRead = useMarkConversationRead();
+    const now = useCurrentTime();
 
     const assigneeId = conversation?.assignee_agent_id ?? session.agentId;
     const unreadRow = useUnreadMessages(pages, {
@@ -31,6 +34,7 @@ function ConversationMessages({conversationId, conversation, focusedSequence}: P
             contact={{name: conversation?.contact_name ?? '', imageUrl: null}}
             pages={pages}
             unreadRow={unreadRow}
+            canReply={conversation !== undefined && getReplyWindowRemainingMs(conversation, now) > 0}
             focusedSequence={focusedSequence}
             emptyBody={translate('thread.emptyConversationBody')}
         />

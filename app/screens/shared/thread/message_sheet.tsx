@@ -5,6 +5,7 @@ import {
     getMessageActions,
     getMessageStatus,
     type MessageAction,
+    type ThreadCapabilities,
     type ThreadMessage,
 } from '@components/message_list/thread_message';
 import {OptionRow} from '@components/option_row';
@@ -22,7 +23,7 @@ import {createStylesHook} from '@theme/theme_context';
 type Props = {
     isOpen: boolean;
     message: ThreadMessage;
-    canQuote: boolean;
+    capabilities: ThreadCapabilities;
     onAction: (action: MessageAction, message: ThreadMessage) => void;
     onClose: () => void;
 };
@@ -38,7 +39,7 @@ const useStyles = createStylesHook(({colors}) => ({
     },
 }));
 
-export function MessageSheet({isOpen, message, canQuote, onAction, onClose}: Props) {
+export function MessageSheet({isOpen, message, capabilities, onAction, onClose}: Props) {
     const styles = useStyles();
     const locale = useLocale();
     const {translate} = locale;
@@ -62,7 +63,7 @@ export function MessageSheet({isOpen, message, canQuote, onAction, onClose}: Pro
                 </Text>
             </View>
             <RowGroup>
-                {getMessageActions(message, canQuote).map((action) => (
+                {getMessageActions(message, capabilities).map((action) => (
                     <OptionRow
                         key={action}
                         icon={MESSAGE_ACTIONS[action].icon}

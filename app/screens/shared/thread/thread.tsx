@@ -22,12 +22,14 @@ import {createOutboxMessageConverter} from './thread_messages';
 import {useMessageAction} from './use_message_action';
 import {useThreadDirectory} from './use_thread_directory';
 import {useThreadPosition} from './use_thread_position';
+import {useUnreadPages} from './use_unread_pages';
 
 type Props = {
     thread: ThreadReference;
     contact: Participant;
     pages: ThreadMessages<ThreadMessage>;
     unreadRow: UnreadRow | null;
+    canReply: boolean;
     focusedSequence?: number;
     emptyBody: string | undefined;
 };
@@ -60,21 +62,22 @@ function useThreadRows({thread, pages: {messages, hasNewer}, unreadRow}: Props) 
 
 /** The messages of a customer conversation or a member chat, with the outbox's, and all that can be done with them. */
 export function Thread(props: Props) {
-    const {thread, contact, pages, focusedSequence, emptyBody} = props;
+    const {thread, contact, pages, unreadRow, canReply, focusedSequence, emptyBody} = props;
     const {translate} = useLocale();
     const showToast = useShowToast();
     const rows = useThreadRows(props);
     const directory = useThreadDirectory(contact);
-    const runAction = useMessageAction(thread);
+    const runAction = useMessageAction(thread, canReply);
     const {scrollTarget, listKey, jumpTo} = useThreadPosition(thread, pages, focusedSequence);
     const [sheet, setSheet] = useState<SheetState | null>(null);
-    const canQuote = thread.type === 'conversation';
+    const capabilities = useMemo(() => ({canQuote: thread.type === 'conversation', canReply}), [thread.type, canReply]);
+    useUnreadPages(pages, scrollTarget.type === 'unread' ? unreadRow : null);
 
     const context = useMemo((): MessageContextValue => {
         const showOptions = (message: ThreadMessage) => setSheet({isOpen: true, message});
         return {
             directory,
-            canQuote,
+            capabilities,
             onAction: runAction,
             onLongPress: showOptions,
             onPressQuote: jumpTo,
@@ -97,7 +100,7 @@ export function Thread(props: Props) {
                 />
             ),
         };
-    }, [canQuote, directory, jumpTo, runAction, showToast, translate]);
+    }, [capabilities, directory, jumpTo, runAction, showToast, translate]);
 
     if (!pages.messages && !pages.isOffline) {
         return <ThreadSkeleton />;
@@ -135,7 +138,7 @@ export function Thread(props: Props) {
                 <MessageSheet
                     isOpen={sheet.isOpen}
                     message={getCurrentMessage(rows, sheet.message)}
-                    canQuote={canQuote}
+                    capabilities={capabilities}
                     onAction={runAction}
                     onClose={closeSheet}
                 />

@@ -8,7 +8,10 @@ import type {ThreadReference} from '@outbox/outbox_message';
 import {useDrafts} from '@outbox/use_drafts';
 import {useOutbox} from '@outbox/use_outbox';
 
-export function useMessageAction({type, id}: ThreadReference): (action: MessageAction, message: ThreadMessage) => void {
+export function useMessageAction(
+    {type, id}: ThreadReference,
+    canReply: boolean,
+): (action: MessageAction, message: ThreadMessage) => void {
     const outbox = useOutbox();
     const drafts = useDrafts();
     const copyText = useCopyText();
@@ -26,11 +29,12 @@ export function useMessageAction({type, id}: ThreadReference): (action: MessageA
             } else if (action === 'quote') {
                 const thread = {type, id};
                 // A note may be quoted only in another note, where the customer cannot see it.
-                const mode = message.kind === 'note' ? 'note' : drafts.getDraft(thread).mode;
+                // While replies are blocked, only Note mode has an input that can show the quote.
+                const mode = message.kind === 'note' || !canReply ? 'note' : drafts.getDraft(thread).mode;
                 drafts.setMode(thread, mode);
                 drafts.updateContent(thread, mode, {quote: buildMessagePreview({...message, sequence})});
             }
         },
-        [copyText, drafts, id, outbox, retryDelivery, type],
+        [canReply, copyText, drafts, id, outbox, retryDelivery, type],
     );
 }
