@@ -15,6 +15,15 @@ function withoutFirebaseAutoInit(config) {
     });
 }
 
+/** A library whose manifest allows backups, as the compressor's MP3 encoder may, would fail the manifest merger. */
+function withBackupOverride(config) {
+    return withAndroidManifest(config, (manifestConfig) => {
+        const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults);
+        AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$['tools:replace'] = 'android:allowBackup';
+        return manifestConfig;
+    });
+}
+
 function withAsyncStorageSize(config) {
     return withGradleProperties(config, (gradleConfig) => {
         AndroidConfig.BuildProperties.updateAndroidBuildProperty(
@@ -26,4 +35,4 @@ function withAsyncStorageSize(config) {
     });
 }
 
-module.exports = (config) => withAsyncStorageSize(withoutFirebaseAutoInit(config));
+module.exports = (config) => withAsyncStorageSize(withBackupOverride(withoutFirebaseAutoInit(config)));

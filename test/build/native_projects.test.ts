@@ -44,6 +44,7 @@ it('asks Android for exactly the permissions in use', async () => {
 
 it.each([
     'android:allowBackup="false"',
+    'tools:replace="android:allowBackup"',
     'android:supportsRtl="true"',
     '"firebase_messaging_auto_init_enabled" android:value="false"',
     '"firebase_analytics_collection_enabled" android:value="false"',
