@@ -1,4 +1,10 @@
-import {AudioModule, RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync} from 'expo-audio';
+import {
+    AudioModule,
+    getRecordingPermissionsAsync,
+    RecordingPresets,
+    requestRecordingPermissionsAsync,
+    setAudioModeAsync,
+} from 'expo-audio';
 import {randomUUID} from 'expo-crypto';
 import {File} from 'expo-file-system';
 import {Platform} from 'react-native';
@@ -64,7 +70,9 @@ async function startRecording(): Promise<Recording> {
     };
 }
 
-export const voiceRecorder: VoiceRecorder = {
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
-    startRecording,
-};
+/** On Android a request starts a system activity even for a granted permission, which can cancel the hold gesture. */
+async function requestPermission(): Promise<boolean> {
+    return (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted;
+}
+
+export const voiceRecorder: VoiceRecorder = {requestPermission, startRecording};
