@@ -1,4 +1,4 @@
-import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {Text as NativeText, Platform, type TextProps as NativeTextProps} from 'react-native';
 
 import {getTextDirection, type TextDirection} from '@domain/text_direction';
 import {useLocale} from '@i18n/locale_context';
@@ -19,18 +19,37 @@ type TextProps = TextSpanProps & {
 // React Native swaps 'left' and 'right' in a right-to-left layout, and iOS does so only when textAlign is set.
 const TEXT_ALIGNMENTS = {start: 'left', center: 'center', end: 'right'} as const;
 
-export function Text({size = 16, weight, color = 'text', align = 'start', direction, style, ...props}: TextProps) {
+const DIRECTION_MARKS: Record<TextDirection, string> = {ltr: '\u200e', rtl: '\u200f'};
+
+export function Text({
+    size = 16,
+    weight,
+    color = 'text',
+    align = 'start',
+    direction,
+    style,
+    children,
+    ...props
+}: TextProps) {
     const {colors} = useTheme();
     const locale = useLocale();
-    const content = typeof props.children === 'string' ? props.children : '';
-    const writingDirection = direction === 'content' ? (getTextDirection(content) ?? 'ltr') : direction;
+    const content = typeof children === 'string' ? children : '';
+    const writingDirection =
+        direction === 'content' ? (getTextDirection(content) ?? 'ltr') : (direction ?? locale.direction);
     const textStyle = {
         ...getFontStyle(size, weight),
         color: colors[color],
         textAlign: TEXT_ALIGNMENTS[align],
-        writingDirection: writingDirection ?? locale.direction,
+        writingDirection,
     };
-    return <NativeText style={[textStyle, style]} {...props} />;
+    // Android ignores writingDirection. It follows the first letter or else the layout, which would reverse a number.
+    const needsMark = Platform.OS === 'android' && writingDirection !== (getTextDirection(content) ?? locale.direction);
+    return (
+        <NativeText style={[textStyle, style]} {...props}>
+            {needsMark ? DIRECTION_MARKS[writingDirection] : null}
+            {children}
+        </NativeText>
+    );
 }
 
 /** A run inside a `Text`. It inherits whatever it does not set. */
