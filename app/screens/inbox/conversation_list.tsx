@@ -31,6 +31,8 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
     const currentAgent = useCurrentAgent();
     const getRowSources = useRowSources(isStatusShown);
     const refresh = useRefreshInbox();
+    // `refresh.isPending` is set a moment later, by when the native control would have retracted.
+    const [isRefreshing, setIsRefreshing] = useState(false);
     const [swipedRowId, setSwipedRowId] = useState<string | null>(null);
 
     // onEndReached fires once for each length, which is too few when a page adds no row that matches the filters.
@@ -42,6 +44,11 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
             loadMore();
         }
     }, [rowCount, endReachedAtRowCount, loadMore]);
+
+    function refreshList(): void {
+        setIsRefreshing(true);
+        refresh.mutate(undefined, {onSettled: () => setIsRefreshing(false)});
+    }
 
     const handleRowAction = useCallback(
         (action: RowAction, conversation: Conversation) => {
@@ -77,8 +84,8 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
             onScrollBeginDrag={() => setSwipedRowId(null)}
             refreshControl={
                 <RefreshControl
-                    refreshing={refresh.isPending}
-                    onRefresh={() => refresh.mutate()}
+                    refreshing={isRefreshing}
+                    onRefresh={refreshList}
                     tintColor={colors.secondaryText}
                     colors={[colors.link]}
                     progressBackgroundColor={colors.tabBar}
