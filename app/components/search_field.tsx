@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {MAX_SEARCH_CHARACTERS} from '@domain/limits';
 import {useLocale} from '@i18n/locale_context';
-import {getHitSlop, RADII} from '@theme/dimensions';
+import {getHitSlop, MIN_TOUCH_TARGET, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
 
 import {Icon} from './icon';
@@ -25,7 +25,8 @@ const useStyles = createStylesHook(({colors}) => ({
         borderRadius: RADII.field,
         backgroundColor: colors.fill,
     },
-    input: {flex: 1, minWidth: 0, minHeight: HEIGHT},
+    // Android ignores the hitSlop of an input.
+    input: {flex: 1, minWidth: 0, minHeight: MIN_TOUCH_TARGET, marginVertical: -getHitSlop(HEIGHT)},
     placeholder: {flex: 1},
 }));
 
@@ -43,7 +44,6 @@ export function SearchField({placeholder, value, onChangeText, autoFocus}: Searc
                 autoCorrect={false}
                 autoFocus={autoFocus}
                 enterKeyHint='search'
-                hitSlop={getHitSlop(HEIGHT)}
                 maxLength={MAX_SEARCH_CHARACTERS}
                 placeholder={placeholder}
                 value={value}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {FieldFocusContext} from './form_scroll_view';
 import {InlineError} from './inline_error';
@@ -55,7 +56,13 @@ export function TextField({label, error, trailing, onFocus, onBlur, ...inputProp
                     {...inputProps}
                 />
                 {trailing}
-                <Text aria-hidden size={12} color={error ? 'error' : labelColor} style={styles.label}>
+                <Text
+                    aria-hidden
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                    size={12}
+                    color={error ? 'error' : labelColor}
+                    style={styles.label}
+                >
                     {label}
                 </Text>
             </View>

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {PixelRatio, View} from 'react-native';
+import {useImperativeHandle, useRef, type ReactNode} from 'react';
+import {PixelRatio, Pressable, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {useLocale} from '@i18n/locale_context';
@@ -8,7 +8,7 @@ import {createStylesHook} from '@theme/theme_context';
 import {getFontStyle} from '@theme/typography';
 
 import {IconButton} from '../icon_button';
-import {TextInput, type TextInputProps} from '../text_input';
+import {TextInput, type TextInputHandle, type TextInputProps} from '../text_input';
 
 type Props = {
     inputProps: TextInputProps;
@@ -31,7 +31,7 @@ const FIELD_HEIGHT = 40;
 const BORDER_WIDTH = 1;
 const LINE_HEIGHT = getFontStyle(FONT_SIZE).lineHeight;
 const VERTICAL_MARGIN = (FIELD_HEIGHT - LINE_HEIGHT) / 2 - BORDER_WIDTH;
-const INPUT_HIT_SLOP = {top: getHitSlop(LINE_HEIGHT), bottom: getHitSlop(LINE_HEIGHT)};
+const FIELD_HIT_SLOP = {top: getHitSlop(FIELD_HEIGHT), bottom: getHitSlop(FIELD_HEIGHT)};
 const SEND_BUTTON_SIZE = 36;
 
 const useStyles = createStylesHook(({colors}) => ({
@@ -58,7 +58,7 @@ const useStyles = createStylesHook(({colors}) => ({
 
 /** The input grows with its text up to five lines. It has no `maxLength`, which would truncate pasted text. */
 export function InputRow({
-    inputProps,
+    inputProps: {ref, ...inputProps},
     canSend,
     onSend,
     hasAttachments,
@@ -68,6 +68,10 @@ export function InputRow({
 }: Props) {
     const styles = useStyles();
     const {translate} = useLocale();
+    const inputRef = useRef<TextInputHandle>(null);
+    const focusInput = () => inputRef.current?.focus();
+    useImperativeHandle(ref, () => ({focus: focusInput}));
+
     const lineHeight = LINE_HEIGHT * PixelRatio.getFontScale();
     const heightRatio = hasAttachments ? MAX_HEIGHT_RATIO_WITH_ATTACHMENTS : MAX_HEIGHT_RATIO;
     const fittingLineCount = Math.floor((heightRatio * useSafeAreaFrame().height) / lineHeight);
@@ -75,17 +79,24 @@ export function InputRow({
     return (
         <View style={styles.row}>
             {leadingButton ? <View style={styles.button}>{leadingButton}</View> : null}
-            <View style={styles.field}>
+            {/* The input is one line high, and Android ignores its hitSlop. */}
+            <Pressable
+                accessible={false}
+                focusable={false}
+                hitSlop={FIELD_HIT_SLOP}
+                onPress={focusInput}
+                style={styles.field}
+            >
                 <TextInput
+                    ref={inputRef}
                     multiline
                     aria-label={translate('composer.inputLabel')}
-                    hitSlop={INPUT_HIT_SLOP}
                     size={FONT_SIZE}
                     style={[styles.input, {maxHeight}]}
                     {...inputProps}
                 />
                 {triggerKeys}
-            </View>
+            </Pressable>
             <View style={styles.button}>
                 {recordButton ?? (
                     <IconButton
