@@ -1,16 +1,9 @@
-import {
-    BottomSheetBackdrop,
-    BottomSheetModal,
-    BottomSheetScrollView,
-    type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, useRef, type ReactNode} from 'react';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useLocale} from '@i18n/locale_context';
-import {GUTTER, MIN_TOUCH_TARGET, RADII} from '@theme/dimensions';
-import {createStylesHook} from '@theme/theme_context';
+import {GUTTER, MIN_TOUCH_TARGET} from '@theme/dimensions';
 import {playLightHaptic} from '@utils/haptics';
 import {useBackKey} from '@utils/use_back_key';
 
@@ -18,8 +11,9 @@ import {FieldFocusContext} from './form_scroll_view';
 import {BackButton} from './header_bar';
 import {useKeyboardHeight} from './keyboard/keyboard_height';
 import {KeyboardInset} from './keyboard/keyboard_inset';
+import {useCoverBackground} from './modal_background';
+import {SheetBackdrop, SheetBackground, SheetHandle} from './sheet_parts';
 import {Text} from './text';
-import {IsInsideSheetContext} from './text_input';
 import {useToastStore} from './toast/toast_store';
 import {useFieldReveal} from './use_field_reveal';
 
@@ -41,10 +35,7 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const TOP_GAP = 24;
 const ANIMATION_CONFIG = {duration: 250};
 
-const useStyles = createStylesHook(({colors}) => ({
-    background: {borderRadius: RADII.sheet, backgroundColor: colors.surface},
-    handle: {paddingTop: 8, paddingBottom: 0},
-    indicator: {width: 40, height: 4, backgroundColor: colors.divider},
+const styles = StyleSheet.create({
     content: {paddingHorizontal: 4, paddingBottom: 12},
     header: {
         minHeight: MIN_TOUCH_TARGET,
@@ -55,26 +46,10 @@ const useStyles = createStylesHook(({colors}) => ({
         paddingHorizontal: GUTTER,
     },
     title: {flex: 1},
-}));
-
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-    const {translate} = useLocale();
-    const label = translate('common.close');
-    return (
-        <BottomSheetBackdrop
-            {...props}
-            opacity={0.6}
-            appearsOnIndex={0}
-            disappearsOnIndex={-1}
-            accessibilityLabel={label}
-            accessibilityHint={label}
-        />
-    );
-}
+});
 
 /** Its content is inset by 4 points, so a child that pads itself by `GUTTER` lines up with the title. */
 export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInput, children}: Props) {
-    const styles = useStyles();
     const insets = useSafeAreaInsets();
     const topInset = insets.top + TOP_GAP;
     const maxHeight = useSafeAreaFrame().height - topInset;
@@ -106,6 +81,7 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
     };
 
     useBackKey(isOpen, onBack ?? onClose);
+    useCoverBackground(isOpen);
 
     return (
         <BottomSheetModal
@@ -113,11 +89,9 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
             accessible={false}
             animationConfigs={ANIMATION_CONFIG}
             backdropComponent={SheetBackdrop}
-            backgroundStyle={styles.background}
+            backgroundComponent={SheetBackground}
             enableDynamicSizing={!hasTextInput}
-            handleIndicatorStyle={styles.indicator}
-            handleStyle={styles.handle}
-            keyboardBehavior='extend'
+            handleComponent={SheetHandle}
             snapPoints={hasTextInput ? FULL_HEIGHT_SNAP_POINTS : undefined}
             stackBehavior='push'
             topInset={topInset}
@@ -130,34 +104,26 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
                 // The inset below makes the content grow with the keyboard.
                 onContentSizeChange={() => setVisibleHeight(maxHeight - keyboardHeight.get())}
             >
-                <KeyboardInset background='transparent'>
-                    <View
-                        ref={contentRef}
-                        collapsable={false}
-                        aria-modal
-                        onAccessibilityEscape={onClose}
-                        style={styles.content}
-                    >
-                        <View style={styles.header}>
-                            {onBack ? <BackButton onPress={onBack} /> : null}
-                            <Text
-                                role='heading'
-                                size={20}
-                                weight='semibold'
-                                color='title'
-                                direction='content'
-                                numberOfLines={2}
-                                style={styles.title}
-                            >
-                                {title}
-                            </Text>
-                            {headerAction}
-                        </View>
-                        <IsInsideSheetContext value>
-                            <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
-                        </IsInsideSheetContext>
+                <View ref={contentRef} collapsable={false} onAccessibilityEscape={onClose} style={styles.content}>
+                    <View style={styles.header}>
+                        {onBack ? <BackButton onPress={onBack} /> : null}
+                        <Text
+                            role='heading'
+                            size={20}
+                            weight='semibold'
+                            color='title'
+                            direction='content'
+                            numberOfLines={2}
+                            style={styles.title}
+                        >
+                            {title}
+                        </Text>
+                        {headerAction}
                     </View>
-                </KeyboardInset>
+                    <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
+                </View>
+                {/* The fields are not BottomSheetTextInputs, or the sheet would avoid the keyboard a second time. */}
+                {hasTextInput ? <KeyboardInset background='transparent' /> : <View style={{height: insets.bottom}} />}
             </BottomSheetScrollView>
         </BottomSheetModal>
     );

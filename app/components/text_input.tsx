@@ -1,5 +1,4 @@
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {createContext, useContext, useImperativeHandle, useRef, type Ref} from 'react';
+import {useImperativeHandle, useRef, type Ref} from 'react';
 import {TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps} from 'react-native';
 
 import {getTextDirection, type TextDirection} from '@domain/text_direction';
@@ -7,7 +6,7 @@ import {useLocale} from '@i18n/locale_context';
 import {useTheme} from '@theme/theme_context';
 import {getFontStyle, type FontSize} from '@theme/typography';
 
-export type TextInputHandle = {focus: () => void; blur: () => void};
+export type TextInputHandle = {focus: () => void};
 
 export type TextInputProps = NativeTextInputProps & {
     ref?: Ref<TextInputHandle>;
@@ -16,28 +15,23 @@ export type TextInputProps = NativeTextInputProps & {
     direction?: TextDirection;
 };
 
-export const IsInsideSheetContext = createContext(false);
-
 const styles = StyleSheet.create({input: {padding: 0}});
 
 /** The unstyled input that every field builds on. */
 export function TextInput({ref, size = 16, direction, style, ...props}: TextInputProps) {
     const {colors, scheme} = useTheme();
     const locale = useLocale();
-    const Input = useContext(IsInsideSheetContext) ? BottomSheetTextInput : NativeTextInput;
 
-    const inputRef = useRef<TextInputHandle | null | undefined>(null);
-    useImperativeHandle(ref, () => ({focus: () => inputRef.current?.focus(), blur: () => inputRef.current?.blur()}));
+    const inputRef = useRef<NativeTextInput>(null);
+    useImperativeHandle(ref, () => ({focus: () => inputRef.current?.focus()}));
 
     const letterDirection = getTextDirection(props.value ?? '');
     const contentDirection = props.value ? (letterDirection ?? 'ltr') : locale.direction;
     const alignmentDirection = (props.multiline ? letterDirection : null) ?? locale.direction;
     const {lineHeight, ...fontStyle} = getFontStyle(size);
     return (
-        <Input
-            ref={(input: TextInputHandle | null | undefined) => {
-                inputRef.current = input;
-            }}
+        <NativeTextInput
+            ref={inputRef}
             keyboardAppearance={scheme}
             placeholderTextColor={colors.secondaryText}
             selectionColor={colors.link}

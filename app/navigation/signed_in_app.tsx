@@ -2,6 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 
 import {ScreenOverlayHost} from '@components/media/screen_overlay';
+import {ModalBackground} from '@components/modal_background';
 import {useLocale} from '@i18n/locale_context';
 import {QueryProvider} from '@queries/query_provider';
 import {CallBarHost, CallScreenHost} from '@screens/call/call_hosts';
@@ -26,9 +27,11 @@ export function SignedInApp() {
                 <CallScreenHost>
                     <BottomSheetModalProvider>
                         <AccountTasks />
-                        <CallBarHost>
-                            <MainTabs />
-                        </CallBarHost>
+                        <ModalBackground>
+                            <CallBarHost>
+                                <MainTabs />
+                            </CallBarHost>
+                        </ModalBackground>
                         <ScreenOverlayHost />
                         <AlertNavigator />
                     </BottomSheetModalProvider>

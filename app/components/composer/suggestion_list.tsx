@@ -49,7 +49,7 @@ export function SuggestionList<Item extends {id: string}>({items, renderItem, em
             ) : (
                 <View style={styles.empty}>
                     <Icon name={emptyIcon} size={20} />
-                    <Text aria-live='polite' size={14} color='secondaryText' style={styles.emptyMessage}>
+                    <Text accessibilityLiveRegion='polite' size={14} color='secondaryText' style={styles.emptyMessage}>
                         {emptyMessage}
                     </Text>
                 </View>

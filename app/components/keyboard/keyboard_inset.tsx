@@ -7,7 +7,7 @@ import type {ColorName} from '@theme/themes';
 
 import {useKeyboardHeight} from './keyboard_height';
 
-type Props = {background: ColorName; children: ReactNode};
+type Props = {background: ColorName; children?: ReactNode};
 
 /**
  * Keeps its children above the keyboard, or above the home indicator while the keyboard is closed. Nothing inside it

@@ -50,7 +50,6 @@ export function RecordingOverlay({mode, levels, durationSeconds, onSend, onDisca
     const buttonProps = {size: 52, iconSize: 24, color: 'onPrimary'} as const;
     return (
         <View
-            aria-modal={isHandsFree}
             onAccessibilityEscape={onDiscard}
             style={[StyleSheet.absoluteFill, isHandsFree ? styles.modalScreen : styles.passiveScreen]}
         >
@@ -65,7 +64,7 @@ export function RecordingOverlay({mode, levels, durationSeconds, onSend, onDisca
                         {durationSeconds >= MAX_VOICE_NOTE_SECONDS ? (
                             <Text
                                 role='alert'
-                                aria-live='polite'
+                                accessibilityLiveRegion='polite'
                                 size={13}
                                 weight='medium'
                                 color='onPrimary'

@@ -43,7 +43,8 @@ export function SeekBar({waveform, fraction, onSeek}: Props) {
         <GestureDetector gesture={Gesture.Race(drag, tap)}>
             <View
                 accessible
-                role='slider'
+                // iOS gives the adjustable trait to this role, and not to `slider`.
+                accessibilityRole='adjustable'
                 aria-label={translate('media.position')}
                 aria-valuemin={0}
                 aria-valuemax={100}

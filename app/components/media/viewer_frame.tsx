@@ -51,7 +51,6 @@ export function ViewerFrame({title, state, isSharing, onShare, onRetry, onClose,
     const buttonColors = {color: 'onPrimary', background: 'overlayFill'} as const;
     return (
         <Animated.View
-            aria-modal
             entering={FadeIn.duration(ANIMATION_DURATION_MS)}
             onAccessibilityEscape={onClose}
             style={styles.viewer}
@@ -60,7 +59,12 @@ export function ViewerFrame({title, state, isSharing, onShare, onRetry, onClose,
             {state === 'failed' ? null : children}
             <View style={styles.status}>
                 {state === 'loading' ? (
-                    <ActivityIndicator aria-label={translate('common.loading')} size='large' color={colors.onPrimary} />
+                    <ActivityIndicator
+                        accessible
+                        accessibilityLabel={translate('common.loading')}
+                        size='large'
+                        color={colors.onPrimary}
+                    />
                 ) : null}
                 {state === 'failed' ? (
                     <>

@@ -18,7 +18,11 @@ export function PagingIndicator({isOffline}: {isOffline: boolean}) {
                     {translate('thread.moreWhenOnline')}
                 </Text>
             ) : (
-                <ActivityIndicator aria-label={translate('thread.loadingMore')} color={colors.secondaryText} />
+                <ActivityIndicator
+                    accessible
+                    accessibilityLabel={translate('thread.loadingMore')}
+                    color={colors.secondaryText}
+                />
             )}
         </View>
     );

@@ -18,7 +18,7 @@ export function CallStatus({call, ...textProps}: Props) {
     return (
         <Text
             testID='call.status'
-            aria-live={call.phase === 'connected' && !call.end ? 'off' : 'polite'}
+            accessibilityLiveRegion={call.phase === 'connected' && !call.end ? 'none' : 'polite'}
             {...textProps}
         >
             {status}

@@ -24,7 +24,11 @@ export function ListFooter({list: {hasMore, loadedLimit, isOffline}}: {list: Inb
                         : translate('inbox.moreWhenOnline')}
                 </Text>
             ) : (
-                <ActivityIndicator aria-label={translate('common.loading')} color={colors.secondaryText} />
+                <ActivityIndicator
+                    accessible
+                    accessibilityLabel={translate('common.loading')}
+                    color={colors.secondaryText}
+                />
             )}
         </View>
     );

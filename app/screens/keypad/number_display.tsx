@@ -52,7 +52,7 @@ export function NumberDisplay({input}: {input: string}) {
                 weight='semibold'
                 color='link'
                 direction='content'
-                aria-live='polite'
+                accessibilityLiveRegion='polite'
                 style={styles.name}
                 {...LINE_PROPS}
             >

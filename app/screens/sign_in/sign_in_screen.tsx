@@ -7,6 +7,7 @@ import {Button} from '@components/button';
 import {FormScrollView} from '@components/form_scroll_view';
 import {KeyboardInset} from '@components/keyboard/keyboard_inset';
 import {Logo} from '@components/logo';
+import {ModalBackground} from '@components/modal_background';
 import {Text} from '@components/text';
 import {useShowError} from '@components/toast/toast_store';
 import {useLocale} from '@i18n/locale_context';
@@ -36,32 +37,34 @@ export function SignInScreen() {
 
     return (
         <BottomSheetModalProvider>
-            <KeyboardInset background='surface'>
-                <View style={{height: insets.top}} />
-                <FormScrollView>
-                    <View style={styles.topSpace} />
-                    <Logo size={64} />
-                    <Text role='heading' size={28} weight='semibold' color='title' style={styles.title}>
-                        {translate('signIn.title')}
-                    </Text>
-                    <Text color='secondaryText' style={styles.subtitle}>
-                        {translate(expiredAccount ? 'signIn.expiredSubtitle' : 'signIn.subtitle')}
-                    </Text>
-                    <SignInForm key={expiredAccount?.id} account={expiredAccount} />
-                    <OtherAccounts
-                        accounts={accounts.filter((account) => account !== expiredAccount)}
-                        onSignInAgain={({id}) => setExpiredAccountId(id)}
-                    />
-                    <View style={styles.footer}>
-                        <Button
-                            variant='text'
-                            icon='translate'
-                            label={translate(`language.${otherLanguage}`)}
-                            onPress={() => void updatePreferences({language: otherLanguage}).catch(showError)}
+            <ModalBackground>
+                <KeyboardInset background='surface'>
+                    <View style={{height: insets.top}} />
+                    <FormScrollView>
+                        <View style={styles.topSpace} />
+                        <Logo size={64} />
+                        <Text role='heading' size={28} weight='semibold' color='title' style={styles.title}>
+                            {translate('signIn.title')}
+                        </Text>
+                        <Text color='secondaryText' style={styles.subtitle}>
+                            {translate(expiredAccount ? 'signIn.expiredSubtitle' : 'signIn.subtitle')}
+                        </Text>
+                        <SignInForm key={expiredAccount?.id} account={expiredAccount} />
+                        <OtherAccounts
+                            accounts={accounts.filter((account) => account !== expiredAccount)}
+                            onSignInAgain={({id}) => setExpiredAccountId(id)}
                         />
-                    </View>
-                </FormScrollView>
-            </KeyboardInset>
+                        <View style={styles.footer}>
+                            <Button
+                                variant='text'
+                                icon='translate'
+                                label={translate(`language.${otherLanguage}`)}
+                                onPress={() => void updatePreferences({language: otherLanguage}).catch(showError)}
+                            />
+                        </View>
+                    </FormScrollView>
+                </KeyboardInset>
+            </ModalBackground>
         </BottomSheetModalProvider>
     );
 }

@@ -21,6 +21,17 @@ async function openMacro(workspace, macro) {
     await pressButton(new RegExp(macro.name));
 }
 
+describe('with a screen reader', () => {
+    it('hides the screen behind the open sheet', async () => {
+        await launchInConversation();
+
+        await pressButton('Conversation actions');
+
+        await screen.findByRole('radio', {name: 'Snooze'});
+        expect(screen.queryByRole('button', {name: 'Conversation actions'})).toBeNull();
+    });
+});
+
 describe('changing a conversation', () => {
     it('shows a change while the server is stalled, and rolls it back when the request fails', async () => {
         const {device} = await launchInConversation();

@@ -59,7 +59,11 @@ export function DraftAttachments({thread, mode}: Props) {
             ))}
             {isAttaching ? (
                 <View style={styles.preparing}>
-                    <ActivityIndicator aria-label={translate('media.preparing')} color={colors.secondaryText} />
+                    <ActivityIndicator
+                        accessible
+                        accessibilityLabel={translate('media.preparing')}
+                        color={colors.secondaryText}
+                    />
                 </View>
             ) : null}
         </ScrollView>

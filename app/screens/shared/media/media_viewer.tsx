@@ -8,6 +8,7 @@ import {getAttachmentName} from '@components/media/attachment_display';
 import {ScreenOverlay} from '@components/media/screen_overlay';
 import {ViewerFrame} from '@components/media/viewer_frame';
 import {ZoomableView} from '@components/media/zoomable_view';
+import {useCoverBackground} from '@components/modal_background';
 import {useLocale} from '@i18n/locale_context';
 import {usePictureSource, usePlaybackUri, type ShownAttachment} from '@queries/attachment_uris';
 import {useServices} from '@services/services_context';
@@ -92,6 +93,7 @@ function VideoViewer(props: Props) {
 /** Shows a photo or a video over the whole screen for as long as it is mounted. */
 export function MediaViewer(props: Props) {
     useBackKey(true, props.onClose);
+    useCoverBackground(true);
     useOnBlur(props.onClose);
     useEffect(() => Keyboard.dismiss(), []);
     return (

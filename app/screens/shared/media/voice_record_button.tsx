@@ -6,6 +6,7 @@ import {PermissionSheet} from '@components/media/permission_sheet';
 import {RecordingOverlay} from '@components/media/recording_overlay';
 import {RING_TARGET_STYLE, RingIcon} from '@components/media/ring_icon';
 import {ScreenOverlay} from '@components/media/screen_overlay';
+import {useCoverBackground} from '@components/modal_background';
 import {useLocale} from '@i18n/locale_context';
 import {useBackKey} from '@utils/use_back_key';
 
@@ -23,6 +24,7 @@ export function VoiceRecordButton(options: VoiceRecordingOptions) {
     const heldMode = isCancelling ? 'cancelling' : 'held';
 
     useBackKey(recording.phase === 'recording', recording.discardRecording);
+    useCoverBackground(recording.phase === 'recording' && recording.isHandsFree);
 
     const hold = Gesture.Pan()
         .withTestId('media.record.hold')

@@ -26,7 +26,11 @@ export function PagingFooter({hasMore, error, loadMore}: Paging) {
                     <Button variant='text' label={translate('common.retry')} onPress={loadMore} />
                 </>
             ) : (
-                <ActivityIndicator aria-label={translate('common.loading')} color={colors.secondaryText} />
+                <ActivityIndicator
+                    accessible
+                    accessibilityLabel={translate('common.loading')}
+                    color={colors.secondaryText}
+                />
             )}
         </View>
     );

@@ -1,0 +1,61 @@
+import {
+    BottomSheetBackdrop,
+    useBottomSheet,
+    type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {View} from 'react-native';
+
+import {useLocale} from '@i18n/locale_context';
+import {RADII} from '@theme/dimensions';
+import {createStylesHook} from '@theme/theme_context';
+
+import {Touchable} from './touchable';
+
+// The library's own background and handle are screen reader stops with English labels and no action.
+
+const useStyles = createStylesHook(({colors}) => ({
+    fill: {flex: 1},
+    background: {borderRadius: RADII.sheet, backgroundColor: colors.surface, pointerEvents: 'none'},
+    handle: {alignItems: 'center', paddingTop: 8},
+    indicator: {width: 40, height: 4, borderRadius: 2, backgroundColor: colors.divider},
+}));
+
+export function SheetBackground({style}: BottomSheetBackgroundProps) {
+    return <View style={[style, useStyles().background]} />;
+}
+
+export function SheetHandle() {
+    const styles = useStyles();
+    return (
+        <View style={styles.handle}>
+            <View style={styles.indicator} />
+        </View>
+    );
+}
+
+export function SheetBackdrop(props: BottomSheetBackdropProps) {
+    const styles = useStyles();
+    const {translate} = useLocale();
+    const {close} = useBottomSheet();
+    return (
+        <BottomSheetBackdrop
+            {...props}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            opacity={0.6}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            pressBehavior='none'
+        >
+            <Touchable
+                aria-label={translate('common.close')}
+                // Without it VoiceOver would tap the centre of the screen, which can be a row of the sheet.
+                onAccessibilityTap={() => close()}
+                onPress={() => close()}
+                style={styles.fill}
+            />
+        </BottomSheetBackdrop>
+    );
+}
