@@ -9,11 +9,13 @@ import {listenToDocument} from './live/live_source';
 import {selectAll, useLiveData, type LiveData} from './live/use_live_data';
 import {useConversationsWithPendingChanges} from './pending_changes';
 
-/**
- * Includes the pending changes. A conversation that is deleted, or that the agent may no longer read, has the status
- * `denied` or null data.
- */
-export function useConversation(conversationId: string): LiveData<Conversation | null> {
+type LiveConversation = LiveData<Conversation> & {
+    /** The conversation is deleted, or the agent may no longer read it. */
+    isUnavailable: boolean;
+};
+
+/** Includes the pending changes. */
+export function useConversation(conversationId: string): LiveConversation {
     const session = useSession();
     const {data: snapshot, ...state} = useLiveData<Conversation | null>({
         key: ['conversation', conversationId],
@@ -21,5 +23,9 @@ export function useConversation(conversationId: string): LiveData<Conversation |
         selectStoredData: selectAll,
     });
     const conversations = useConversationsWithPendingChanges(useMemo(() => (snapshot ? [snapshot] : []), [snapshot]));
-    return {...state, data: conversations?.[0] ?? snapshot};
+    return {
+        ...state,
+        data: conversations?.[0],
+        isUnavailable: state.status === 'denied' || snapshot === null,
+    };
 }

@@ -10,6 +10,11 @@ const BYTES_PER_KILOBYTE = 1024;
 const FRAME = {minWidth: 160, maxWidth: 224, minHeight: 112, maxHeight: 280};
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
+/** A photo or a video, which is drawn as a thumbnail. */
+export function hasThumbnail({type}: AttachmentMetadata): boolean {
+    return type === 'image' || type === 'video';
+}
+
 export function getAttachmentName({file_name: fileName, type}: AttachmentMetadata, {translate}: Locale): string {
     return fileName ?? translate(`contentType.${type}`);
 }

@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {AttachmentMetadata} from '@domain/attachment';
 import {useLocale} from '@i18n/locale_context';
 import {RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
 
+import {hasThumbnail} from '../media/attachment_display';
 import {Touchable} from '../touchable';
 import {MessageContent} from './message_content';
 import {useMessageContext} from './message_context';
@@ -41,10 +41,6 @@ const useStyles = createStylesHook(({colors}) => ({
     summary: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
 }));
 
-function isPictureType({type}: AttachmentMetadata): boolean {
-    return type === 'image' || type === 'video';
-}
-
 function useTextSegments({body, mentioned_agent_ids: mentionedIds}: ThreadMessage) {
     const {agentsById, defaultRegion} = useMessageContext().directory;
     return useMemo(() => {
@@ -67,7 +63,7 @@ export function MessageBubble({message, isFirstInGroup, isLastInGroup}: Omit<Mes
     const hasAttachments = attachments.length > 0;
     const isSticker = message.content?.type === 'sticker' && hasAttachments;
     const content = isSticker ? null : message.content;
-    const isPicture = attachments.some(isPictureType);
+    const isPicture = attachments.some(hasThumbnail);
     const hasHeading = isNote || (isFirstInGroup && !isIncoming && message.sender_id !== directory.currentAgentId);
     const hasTopSection = hasHeading || quote !== null;
     const hasBottomSection = segments.length > 0 || content !== null || !hasAttachments;
@@ -103,7 +99,7 @@ export function MessageBubble({message, isFirstInGroup, isLastInGroup}: Omit<Mes
             {hasAttachments ? (
                 <View style={styles.attachments}>
                     {attachments.map((attachment) => (
-                        <View key={attachment.id} style={!isPictureType(attachment) && styles.card}>
+                        <View key={attachment.id} style={!hasThumbnail(attachment) && styles.card}>
                             {renderAttachment(message, attachment)}
                         </View>
                     ))}

@@ -1,6 +1,7 @@
 import {findPhoneNumbersInText, type CountryCode} from 'libphonenumber-js/min';
 import {find as findLinks} from 'linkifyjs';
 
+import {findMentions} from '@domain/mention_text';
 import {getFirstName} from '@domain/person_name';
 import {getTextDirection, type TextDirection} from '@domain/text_direction';
 import {convertToLatinDigits} from '@domain/typed_text';
@@ -16,7 +17,6 @@ const ALLOWED_URL = /^(https?:\/\/|mailto:)/i;
 const TELEPHONE_SCHEME = /tel:$/i;
 /** Most messages have too few digits for a phone number, and skip the slower search. */
 const DIGIT_RUN = /\d(?:[\s().-]{0,2}\d){6}/;
-const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 
 function findUrlMatches(text: string): Match[] {
     return findLinks(text, {defaultProtocol: 'https'})
@@ -37,16 +37,8 @@ function findPhoneMatches(text: string, defaultRegion: CountryCode): Match[] {
 }
 
 function findMentionMatches(text: string, mentionedNames: string[]): Match[] {
-    const mentions = mentionedNames
-        .flatMap((name) => [`@${name}`, `@${getFirstName(name)}`])
-        .sort((first, second) => second.length - first.length);
-    return Array.from(text.matchAll(/@/g)).flatMap(({index: start}): Match[] => {
-        const mention = mentions.find(
-            (candidate) =>
-                text.startsWith(candidate, start) && !WORD_CHARACTER.test(text.charAt(start + candidate.length)),
-        );
-        return mention ? [{start, segment: {type: 'mention', text: mention}}] : [];
-    });
+    const names = mentionedNames.flatMap((name) => [name, getFirstName(name)]);
+    return findMentions(text, names).map(({name, start}) => ({start, segment: {type: 'mention', text: `@${name}`}}));
 }
 
 /** Splits `text` into plain text, mentions, links and phone numbers. Of two that overlap, the earlier wins. */

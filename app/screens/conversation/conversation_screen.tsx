@@ -28,8 +28,7 @@ function ComposerWithViewerMarker({conversation}: {conversation: Conversation}) 
 
 function ConversationContent({conversationId, sequence, onBack}: ContentProps) {
     const {translate} = useLocale();
-    const {data: conversation, status, isOffline} = useConversation(conversationId);
-    const isUnavailable = status === 'denied' || conversation === null;
+    const {data: conversation, isUnavailable, isOffline} = useConversation(conversationId);
 
     if (isUnavailable || (isOffline && !conversation)) {
         return (

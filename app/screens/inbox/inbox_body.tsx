@@ -14,7 +14,7 @@ import {useRowActions} from './use_row_actions';
 type Props = {list: InboxList; isStatusShown: boolean; emptyState: ReactNode};
 
 export function InboxBody({list, isStatusShown, emptyState}: Props) {
-    const {runRowAction, sheet, closeSheet} = useRowActions();
+    const {runRowAction, sheet, closeSheet, removeSheet} = useRowActions();
     const refresh = useRefreshInbox();
     const {conversations, hasMore, loadedLimit, isOffline, isDenied} = list;
 
@@ -41,7 +41,7 @@ export function InboxBody({list, isStatusShown, emptyState}: Props) {
     return (
         <>
             {renderContent()}
-            {sheet ? <RowSheet {...sheet} onClose={closeSheet} /> : null}
+            {sheet ? <RowSheet {...sheet} onClose={closeSheet} onUnavailable={removeSheet} /> : null}
         </>
     );
 }

@@ -45,5 +45,10 @@ export function useRowActions() {
         [agentId, changeConversation, navigation, primeConversation, translate],
     );
 
-    return {runRowAction, sheet, closeSheet: () => setSheet((state) => state && {...state, page: null})};
+    return {
+        runRowAction,
+        sheet,
+        closeSheet: () => setSheet((state) => state && {...state, page: null}),
+        removeSheet: () => setSheet(null),
+    };
 }

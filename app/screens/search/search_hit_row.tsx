@@ -1,39 +1,27 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Avatar} from '@components/avatar';
 import {HighlightedText} from '@components/highlighted_text';
-import {Icon} from '@components/icon';
 import {ListRow} from '@components/list_row';
-import {Text} from '@components/text';
+import {PrivateTag} from '@components/private_tag';
 import type {SearchHit} from '@domain/callables';
 import {formatPhoneNumber} from '@domain/phone_number';
 import {joinDetails} from '@i18n/format_details';
 import {formatRowTime} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
-import {RADII} from '@theme/dimensions';
-import {createStylesHook} from '@theme/theme_context';
 import {isolateText} from '@utils/isolate_text';
 
 import {getExcerpt} from './excerpt';
 
 type Props = {hit: SearchHit; query: string; now: number; onPress: (hit: SearchHit) => void};
 
-const useStyles = createStylesHook(({colors}) => ({
+const styles = StyleSheet.create({
     title: {flexDirection: 'row', alignItems: 'center', gap: 6},
     name: {flexShrink: 1},
-    privateTag: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 3,
-        paddingHorizontal: 5,
-        borderRadius: RADII.tag,
-        backgroundColor: colors.noteTag,
-    },
-}));
+});
 
 export const SearchHitRow = memo(function SearchHitRow({hit, query, now, onPress}: Props) {
-    const styles = useStyles();
     const locale = useLocale();
     const {translate, direction} = locale;
     const {
@@ -54,14 +42,7 @@ export const SearchHitRow = memo(function SearchHitRow({hit, query, now, onPress
                 color='title'
                 style={styles.name}
             />
-            {message?.kind === 'note' ? (
-                <View style={styles.privateTag}>
-                    <Icon name='lock' size={11} color='onNoteTag' />
-                    <Text size={11} weight='semibold' color='onNoteTag'>
-                        {translate('search.privateNote')}
-                    </Text>
-                </View>
-            ) : null}
+            {message?.kind === 'note' ? <PrivateTag /> : null}
         </View>
     );
     const subtitleProps = message

@@ -5,19 +5,16 @@ import {hasCustomerAccess} from '@domain/permissions';
 import {useLocale} from '@i18n/locale_context';
 import {canFilterByColleague} from '@queries/inbox/inbox_view';
 import {useWorkspaceList} from '@queries/workspace_lists';
+import {sortByName} from '@utils/sort_by_name';
 
 import type {FilterPageProps} from './filter_page_props';
-
-function sortByName<Item extends {name: string}>(items: Item[]): Item[] {
-    return [...items].sort((first, second) => first.name.localeCompare(second.name));
-}
 
 export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
     const {translate} = useLocale();
     const {teamId, colleagueId} = view.filters;
-    const teams = sortByName(useWorkspaceList('teams'));
+    const teams = sortByName(useWorkspaceList('teams'), ({name}) => name);
     const agents = useWorkspaceList('agents');
-    const colleagues = canFilterByColleague(view) ? sortByName(agents.filter(hasCustomerAccess)) : [];
+    const colleagues = canFilterByColleague(view) ? sortByName(agents.filter(hasCustomerAccess), ({name}) => name) : [];
     return (
         <>
             <OptionRow

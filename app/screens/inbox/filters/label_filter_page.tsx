@@ -2,13 +2,14 @@ import {ColorDot} from '@components/color_dot';
 import {OptionRow} from '@components/option_row';
 import {useLocale} from '@i18n/locale_context';
 import {useWorkspaceList} from '@queries/workspace_lists';
+import {sortByName} from '@utils/sort_by_name';
 
 import {toggleValue} from './active_filters';
 import type {FilterPageProps} from './filter_page_props';
 
 export function LabelFilterPage({view: {filters}, onChangeFilters}: FilterPageProps) {
     const {translate} = useLocale();
-    const labels = [...useWorkspaceList('labels')].sort((first, second) => first.title.localeCompare(second.title));
+    const labels = sortByName(useWorkspaceList('labels'), ({title}) => title);
     if (labels.length === 0) {
         return (
             <OptionRow

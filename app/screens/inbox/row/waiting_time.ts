@@ -1,20 +1,19 @@
+import {millisecondsInDay, millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
+
 import type {Locale} from '@i18n/locale';
 
 type WaitingLevel = 'normal' | 'warning' | 'error';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
-const WARNING_THRESHOLD_MS = 10 * MINUTE_MS;
+const WARNING_THRESHOLD_MS = 10 * millisecondsInMinute;
 
 const UNITS = [
-    {durationMs: DAY_MS, key: 'inbox.waitingDays'},
-    {durationMs: HOUR_MS, key: 'inbox.waitingHours'},
-    {durationMs: MINUTE_MS, key: 'inbox.waitingMinutes'},
+    {durationMs: millisecondsInDay, key: 'inbox.waitingDays'},
+    {durationMs: millisecondsInHour, key: 'inbox.waitingHours'},
+    {durationMs: millisecondsInMinute, key: 'inbox.waitingMinutes'},
 ] as const;
 
 export function getWaitingLevel(waitingMs: number): WaitingLevel {
-    if (waitingMs >= HOUR_MS) {
+    if (waitingMs >= millisecondsInHour) {
         return 'error';
     }
     return waitingMs >= WARNING_THRESHOLD_MS ? 'warning' : 'normal';

@@ -1,26 +1,20 @@
 import type {Agent} from '@domain/agent';
 import {MAX_MENTIONS_PER_NOTE} from '@domain/limits';
+import {findMentions} from '@domain/mention_text';
 import {hasCustomerAccess} from '@domain/permissions';
+import {sortByName} from '@utils/sort_by_name';
 
-const WORD_CHARACTER = /[\p{L}\p{N}]/u;
-
-/** Sorted by name. */
 export function getMentionableAgents(agents: Agent[], authorId: string): Agent[] {
-    return agents
-        .filter((agent) => hasCustomerAccess(agent) && agent.id !== authorId)
-        .sort((first, second) => first.name.localeCompare(second.name));
+    const colleagues = agents.filter((agent) => hasCustomerAccess(agent) && agent.id !== authorId);
+    return sortByName(colleagues, ({name}) => name);
 }
 
-/** Finds each `@Full Name` in `text`. Where one name begins with another, the longer one is meant. */
+/** The agents whose `@Full Name` is in `text`. Agents who share a name are all mentioned. */
 export function findMentionedAgentIds(text: string, agents: Agent[]): string[] {
-    const agentIds = new Set<string>();
-    for (const {index} of text.matchAll(/@/g)) {
-        const isNamed = ({name}: Agent) =>
-            text.startsWith(name, index + 1) && !WORD_CHARACTER.test(text.charAt(index + 1 + name.length));
-        const isInsideAddress = /\w/.test(text.charAt(index - 1));
-        const namedAgents = isInsideAddress ? [] : agents.filter(isNamed);
-        const longestLength = Math.max(...namedAgents.map(({name}) => name.length));
-        namedAgents.filter(({name}) => name.length === longestLength).forEach(({id}) => agentIds.add(id));
-    }
-    return [...agentIds].slice(0, MAX_MENTIONS_PER_NOTE);
+    const names = agents.map(({name}) => name);
+    const mentionedNames = new Set(findMentions(text, names).map(({name}) => name));
+    return agents
+        .filter(({name}) => mentionedNames.has(name))
+        .map(({id}) => id)
+        .slice(0, MAX_MENTIONS_PER_NOTE);
 }

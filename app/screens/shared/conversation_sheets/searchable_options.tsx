@@ -2,9 +2,10 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SearchField} from '@components/search_field';
-import {getSortName, matchesSearchQuery} from '@domain/search_text';
+import {matchesSearchQuery} from '@domain/search_text';
 import {useLocale} from '@i18n/locale_context';
 import {GUTTER} from '@theme/dimensions';
+import {sortByName} from '@utils/sort_by_name';
 
 import {PageHint} from './page_hint';
 
@@ -31,11 +32,10 @@ export function SearchableOptions<Option>({options, getName, placeholder, render
     const {translate} = useLocale();
     const [query, setQuery] = useState('');
     const hasQuery = query.trim() !== '';
-    const matches = options
-        .filter((option) => !hasQuery || matchesSearchQuery(getName(option), query))
-        .map((option) => ({option, sortName: getSortName(getName(option))}))
-        .sort((first, second) => (first.sortName < second.sortName ? -1 : 1))
-        .map(({option}) => option);
+    const matches = sortByName(
+        options.filter((option) => !hasQuery || matchesSearchQuery(getName(option), query)),
+        getName,
+    );
     return (
         <>
             {isSearchNeeded(options) ? (

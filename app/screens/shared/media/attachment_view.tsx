@@ -1,5 +1,5 @@
 import {useShareAttachment} from '@actions/use_share_attachment';
-import type {TransferState} from '@components/media/attachment_display';
+import {hasThumbnail, type TransferState} from '@components/media/attachment_display';
 import {FileCard} from '@components/media/file_card';
 import {useUploadProgress} from '@outbox/use_outbox';
 import type {ShownAttachment} from '@queries/attachment_uris';
@@ -32,7 +32,7 @@ export function AttachmentView({attachment, clientId, isOutgoing, isSticker, onL
     const isAvailable = transfer.type === 'settled' || transfer.type === 'uploading';
     const commonProps = {attachment, onLongPress};
 
-    if (attachment.type === 'image' || attachment.type === 'video') {
+    if (hasThumbnail(attachment)) {
         return (
             <PictureAttachment {...commonProps} transfer={transfer} isAvailable={isAvailable} isSticker={isSticker} />
         );

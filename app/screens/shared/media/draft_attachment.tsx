@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useShareAttachment} from '@actions/use_share_attachment';
 import {Icon} from '@components/icon';
-import {getAttachmentName} from '@components/media/attachment_display';
+import {getAttachmentName, hasThumbnail} from '@components/media/attachment_display';
 import {FileCard} from '@components/media/file_card';
 import {Touchable} from '@components/touchable';
 import type {AttachmentMetadata} from '@domain/attachment';
@@ -100,10 +100,13 @@ function FilePreview({attachment}: PreviewProps) {
 export function DraftAttachment({attachment, onRemove}: PreviewProps & {onRemove: () => void}) {
     const styles = useStyles();
     const locale = useLocale();
-    const isPicture = attachment.type === 'image' || attachment.type === 'video';
     return (
         <View style={styles.item}>
-            {isPicture ? <PicturePreview attachment={attachment} /> : <FilePreview attachment={attachment} />}
+            {hasThumbnail(attachment) ? (
+                <PicturePreview attachment={attachment} />
+            ) : (
+                <FilePreview attachment={attachment} />
+            )}
             <Touchable
                 aria-label={locale.translate('media.remove', {name: getAttachmentName(attachment, locale)})}
                 onPress={onRemove}

@@ -12,6 +12,7 @@ import {useLocale} from '@i18n/locale_context';
 import {useWorkspaceListState} from '@queries/workspace_lists';
 import {GUTTER, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {sortByName} from '@utils/sort_by_name';
 
 import {TemplateBody} from './template_body';
 
@@ -60,9 +61,8 @@ export function TemplateList({channelId, onSelect}: Props) {
             </View>
         );
     }
-    const templates = data
-        .filter((template) => channelId === null || template.channel_id === channelId)
-        .sort((first, second) => first.name.localeCompare(second.name));
+    const channelTemplates = data.filter((template) => channelId === null || template.channel_id === channelId);
+    const templates = sortByName(channelTemplates, ({name}) => name);
     if (templates.length === 0) {
         return (
             <EmptyState
