@@ -1,3 +1,4 @@
+import {MAX_WORKSPACE_LIST_SIZE} from '@domain/limits';
 import {EXAMPLE_TEXT} from '@test/factories/provisioning';
 
 import {parseWorkspaceDefinition} from './parse_workspace_definition';
@@ -95,6 +96,14 @@ it.each([
 
 it.each(['\r\n', '\r'])('reads a file whose lines end in %j', (lineEnding) => {
     expect(parseWorkspaceDefinition(EXAMPLE_TEXT.replaceAll('\n', lineEnding)).definition).toEqual(example);
+});
+
+it('refuses a list that is longer than the app reads', () => {
+    const labels = Array.from({length: MAX_WORKSPACE_LIST_SIZE}, (_, index) => `  - {title: L${index}, color: fff}\n`);
+
+    const faults = getFaults(replaceInExample('labels:\n', `labels:\n${labels.join('')}`));
+
+    expect(faults).toEqual([expect.stringContaining('labels: must list at most 1000 entries')]);
 });
 
 it('lists every fault in line order', () => {

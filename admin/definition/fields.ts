@@ -1,5 +1,6 @@
 import {array, boolean, object, string, ValidationError, type ISchema, type ObjectShape, type TestContext} from 'yup';
 
+import {MAX_WORKSPACE_LIST_SIZE} from '@domain/limits';
 import {normalizeTypedText} from '@domain/typed_text';
 
 import {getNaturalKey} from './natural_key';
@@ -143,6 +144,7 @@ export function defineList<Entry>(entrySchema: ISchema<Entry>, ...constraints: U
         .typeError('must be a list, with "- " before each entry')
         .transform(convertNullToUndefined)
         .default([])
+        .max(MAX_WORKSPACE_LIST_SIZE, 'must list at most ${max} entries')
         .test('unique', (entries, context) =>
             combineErrors(constraints.flatMap((constraint) => findDuplicates(entries, constraint, context))),
         );
