@@ -1,5 +1,6 @@
+import {sendAgentMessage} from '@test/factories/messaging';
 import {createServerContext, invokeAs} from '@test/factories/server_context';
-import {createWorkspace, updateDocument} from '@test/factories/workspace';
+import {createConversation, createWorkspace, updateDocument} from '@test/factories/workspace';
 
 import {invokeCallable} from './callable';
 import {markConversationRead} from './conversations/mark_conversation_read';
@@ -53,4 +54,12 @@ it('names the invalid field without quoting its value', async () => {
     const call = invokeAs(context, context.agent, markConversationRead, {conversation_id: ['private text']});
 
     await expect(call).rejects.toThrow(/^request field \(conversation_id\) fails the typeError check$/);
+});
+
+it('stores text that ends in half an emoji', async () => {
+    const conversation = await createConversation(context);
+
+    const reply = await sendAgentMessage(context, conversation, {body: 'Thanks 😀\ud83d'});
+
+    expect(reply.body).toBe('Thanks 😀\ufffd');
 });

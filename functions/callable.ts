@@ -7,6 +7,7 @@ import {hasCustomerAccess} from '@domain/permissions';
 
 import {getCollection} from './collections';
 import type {ServerServices, WorkspaceContext} from './services';
+import {parseWellFormedJson} from './well_formed_json';
 
 export type CallerContext = WorkspaceContext & {caller: Agent};
 
@@ -53,7 +54,7 @@ export async function invokeCallable<Name extends CallableName>(
         throw new DomainError('session_expired', 'request has no valid ID token');
     }
     const {workspace_id: workspaceId, ...requestFields} = validateRequest(envelopeSchema, data);
-    const request = validateRequest(callable.requestSchema, requestFields);
+    const request = validateRequest(callable.requestSchema, parseWellFormedJson(JSON.stringify(requestFields)));
     const context = {...services, workspaceId};
 
     const caller = (await getCollection(context, 'agents').doc(callerId).get()).data();

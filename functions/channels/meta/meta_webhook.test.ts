@@ -127,6 +127,15 @@ describe('batches', () => {
         expect(await getWorkspaceMessages(context)).toMatchObject([{body: 'هل المصباح متوفر؟'}]);
     });
 
+    it('stores a message that ends in half an emoji', async () => {
+        const {postPayload, channel, context} = await startWebhook();
+        const message = buildWhatsAppMessage({text: {body: 'Thanks \ud83d'}});
+
+        await postPayload(buildWhatsAppPayload(buildEntry(channel, [message])));
+
+        expect(await getWorkspaceMessages(context)).toMatchObject([{body: 'Thanks \ufffd'}]);
+    });
+
     it('stores the valid events around invalid ones', async () => {
         const {postPayload, channel, context} = await startWebhook();
         const messages = [buildWhatsAppMessage(), null, {id: 7}, buildWhatsAppMessage()];

@@ -5,10 +5,11 @@ import type {Channel} from '@domain/channel';
 import {BYTES_PER_MEGABYTE} from '@domain/limits';
 
 import type {ServerServices} from '../../services';
+import {parseWellFormedJson} from '../../well_formed_json';
 import type {ChannelEvent} from '../channel_event';
 import {handleChannelEvent} from '../handle_channel_event';
 
-const MAX_BODY_BYTES = 3 * BYTES_PER_MEGABYTE;
+export const MAX_BODY_BYTES = 3 * BYTES_PER_MEGABYTE;
 
 /** The sender's fault; `message` is the response body. */
 export class WebhookRefusal extends Error {
@@ -30,7 +31,7 @@ export function parseJsonBody(request: Request): unknown {
         throw new WebhookRefusal(413, `body size (${byteCount}) exceeds ${MAX_BODY_BYTES} bytes`);
     }
     try {
-        return JSON.parse(request.rawBody.toString());
+        return parseWellFormedJson(request.rawBody.toString());
     } catch {
         throw new WebhookRefusal(400, 'body is not JSON');
     }
