@@ -70,6 +70,32 @@ describe('an echo', () => {
         expect(await getMessages(context, conversation.id)).toMatchObject([{id: reply.id, delivery: 'sent'}]);
     });
 
+    it('without client_id confirms the unconfirmed reply that has its text', async () => {
+        context.connector.sendMessage.mockResolvedValueOnce({outcome: 'unknown'});
+        const reply = await sendAndDeliverReply(context, conversation);
+
+        await reportMessage(context, conversation, {is_echo: true, external_id: 'mid.1', body: reply.body});
+
+        expect(await getMessages(context, conversation.id)).toMatchObject([
+            {id: reply.id, delivery: 'sent', external_id: 'mid.1'},
+        ]);
+    });
+
+    it.each([
+        ['other text', {body: 'Anything else?'}],
+        ['another send time', {sent_at: Date.now() - 10 * MINUTE_MS}],
+    ])('with %s leaves a reply unconfirmed', async (_, echoFields) => {
+        context.connector.sendMessage.mockResolvedValueOnce({outcome: 'unknown'});
+        const reply = await sendAndDeliverReply(context, conversation);
+
+        await reportMessage(context, conversation, {is_echo: true, body: reply.body, ...echoFields});
+
+        expect(await getMessages(context, conversation.id)).toMatchObject([
+            {delivery: 'unconfirmed'},
+            {sender_id: null},
+        ]);
+    });
+
     it('from another tool that arrives during a send is stored after it', async () => {
         context.connector.sendMessage.mockImplementationOnce(async () => {
             await reportMessage(context, conversation, {is_echo: true, external_id: 'mid.2'});

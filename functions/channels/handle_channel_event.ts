@@ -4,13 +4,14 @@ import type {Message} from '@domain/message';
 import {documentIdSchema} from '../callable';
 import {getMessagesCollection} from '../collections';
 import {getCustomerConversationSnapshot} from '../conversations/conversation_lookup';
-import {applyPendingReaction, applyReaction} from '../messages/apply_reaction';
+import {applyEcho} from '../messages/apply_echo';
+import {applyReaction} from '../messages/apply_reaction';
 import {applyReceipt, applyWatermark} from '../messages/apply_receipt';
 import {deferEventWhileSending, getDeferredEvents} from '../messages/deferred_events';
 import {findMessageByExternalId} from '../messages/message_queries';
 import {receiveMessage} from '../messages/receive_message';
 import type {WorkspaceContext} from '../services';
-import type {ChannelEvent, InboundMessage} from './channel_event';
+import type {ChannelEvent} from './channel_event';
 
 async function findReferencedMessage(
     context: WorkspaceContext,
@@ -23,21 +24,6 @@ async function findReferencedMessage(
         ? (await getMessagesCollection(context, conversationId).doc(clientId).get()).data()
         : undefined;
     return message ?? findMessageByExternalId(context, conversationId, event.external_id);
-}
-
-/** `reply` is the stored message that `echo` reports, if there is one. */
-async function applyEcho(
-    context: WorkspaceContext,
-    channel: Channel,
-    reply: Message | undefined,
-    echo: InboundMessage,
-): Promise<void> {
-    if (!reply) {
-        await receiveMessage(context, channel, echo);
-        return;
-    }
-    await applyReceipt(context, reply, {...echo, delivery: 'sent', failure_code: null, watermark: null});
-    await applyPendingReaction(context, reply.conversation_id, echo.external_id);
 }
 
 /** Handles an echo, a receipt or a reaction: an event about a message that may have been sent from Jawab. */
@@ -59,7 +45,7 @@ async function handleReport(
 
     switch (event.type) {
         case 'message':
-            return applyEcho(context, channel, message, event);
+            return applyEcho(context, channel, {conversationId, referencedMessage: message}, event);
         case 'reaction':
             return applyReaction(context, conversationId, event);
         case 'receipt':

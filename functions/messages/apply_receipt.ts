@@ -1,10 +1,9 @@
 import type {Message} from '@domain/message';
 
 import type {DeliveryReceipt} from '../channels/channel_event';
-import {getMessagesCollection, type WorkspaceDatabase} from '../collections';
+import type {WorkspaceDatabase} from '../collections';
+import {getRecentReplies} from './message_queries';
 import {advanceDelivery, updateDelivery} from './update_delivery';
-
-const MAX_REPLIES_PER_WATERMARK = 100;
 
 /** A retried reply keeps the `external_id` of its previous attempt until the new one has a result. */
 function isFromPreviousAttempt(reply: Message, {external_id: externalId}: DeliveryReceipt): boolean {
@@ -28,16 +27,12 @@ export async function applyWatermark(
     delivery: DeliveryReceipt['delivery'],
     watermark: number,
 ): Promise<void> {
-    const {docs} = await getMessagesCollection(database, conversationId)
-        .where('sender_type', '==', 'agent')
-        .where('kind', '==', 'reply')
-        .where('delivery', 'in', delivery === 'read' ? ['sent', 'delivered'] : ['sent'])
-        .orderBy('sequence', 'desc')
-        .limit(MAX_REPLIES_PER_WATERMARK)
-        .get();
-    const coveredReplies = docs
-        .map((snapshot) => snapshot.data())
-        .filter((reply) => (reply.claimed_at ?? reply.created_at) <= watermark);
+    const replies = await getRecentReplies(
+        database,
+        conversationId,
+        delivery === 'read' ? ['sent', 'delivered'] : ['sent'],
+    );
+    const coveredReplies = replies.filter((reply) => (reply.claimed_at ?? reply.created_at) <= watermark);
     const report = {delivery, failure_code: null, external_id: null};
     await Promise.all(
         coveredReplies.map((reply) => updateDelivery(database, reply, (current) => advanceDelivery(current, report))),

@@ -1,8 +1,10 @@
 import type {QueryDocumentSnapshot} from 'firebase-admin/firestore';
 
-import type {Message} from '@domain/message';
+import type {Delivery, Message} from '@domain/message';
 
 import {getMessagesCollection, type WorkspaceDatabase} from '../collections';
+
+const MAX_RECENT_REPLY_COUNT = 100;
 
 /** Only a reply is ever `sending`: notes and system lines are stored as `sent`. */
 export async function findNextUnsentReply(
@@ -30,6 +32,22 @@ export async function findMessageByExternalId(
         .limit(1)
         .get();
     return docs[0]?.data();
+}
+
+/** Latest first. */
+export async function getRecentReplies(
+    database: WorkspaceDatabase,
+    conversationId: string,
+    deliveries: Delivery[],
+): Promise<Message[]> {
+    const {docs} = await getMessagesCollection(database, conversationId)
+        .where('sender_type', '==', 'agent')
+        .where('kind', '==', 'reply')
+        .where('delivery', 'in', deliveries)
+        .orderBy('sequence', 'desc')
+        .limit(MAX_RECENT_REPLY_COUNT)
+        .get();
+    return docs.map((snapshot) => snapshot.data());
 }
 
 export function isAgentReply(message: Message): boolean {
