@@ -7,6 +7,8 @@ import {buildMessagePreview} from '@domain/message';
 
 import type {InboundAttachment, InboundMessage} from '../channels/channel_event';
 import {getCollection} from '../collections';
+import {completeContactName} from '../contacts/complete_contact';
+import {isFallbackName} from '../contacts/contact_name';
 import {ensureContact} from '../contacts/ensure_contact';
 import {assignAutomatically} from '../conversations/assign_automatically';
 import {buildNewConversation, getCustomerConversationSnapshot} from '../conversations/conversation_lookup';
@@ -99,5 +101,8 @@ export async function receiveMessage(
 ): Promise<string> {
     const conversation = await storeMessage(context, channel, inbound);
     await applyPendingReaction(context, conversation.id, inbound.external_id);
+    if (inbound.customer_name && isFallbackName(conversation.contact_name, conversation.contact_phone)) {
+        await completeContactName(context, conversation.contact_id, inbound.customer_name);
+    }
     return conversation.id;
 }

@@ -3,6 +3,7 @@ import {object} from 'yup';
 
 import type {Channel} from '@domain/channel';
 
+import {isFallbackName} from '../../contacts/contact_name';
 import {getCustomerConversationSnapshot} from '../../conversations/conversation_lookup';
 import type {ChannelEvent} from '../channel_event';
 import {labelSchema, matchesSchema} from '../event_fields';
@@ -22,15 +23,16 @@ async function fetchProfileName(api: GraphApi, channel: Channel, customerId: str
     return matchesSchema(profileSchema, profile) ? profile.name || profile.username || null : null;
 }
 
-/** Messenger and Instagram webhooks carry no name. Only a customer's first message waits for the look-up. */
+/** Messenger and Instagram webhooks carry no name. A message waits for the look-up only while its customer has none. */
 export async function addCustomerName(api: GraphApi, channel: Channel, event: ChannelEvent): Promise<ChannelEvent> {
     if (event.type !== 'message' || channel.type === 'whatsapp') {
         return event;
     }
     try {
         const database = {firestore: api.firestore, workspaceId: channel.workspace_id};
-        const {exists} = await getCustomerConversationSnapshot(database, channel.id, event.external_customer_id);
-        return exists
+        const snapshot = await getCustomerConversationSnapshot(database, channel.id, event.external_customer_id);
+        const conversation = snapshot.data();
+        return conversation && !isFallbackName(conversation.contact_name, conversation.contact_phone)
             ? event
             : {...event, customer_name: await fetchProfileName(api, channel, event.external_customer_id)};
     } catch (error) {
