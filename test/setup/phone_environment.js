@@ -1,6 +1,6 @@
 const {TestEnvironment} = require('jest-environment-node');
 
-/** With the `node` condition Firestore uses its gRPC build, which runs outside a browser and a phone. */
+/** The `node` condition serves firebase-admin, with which the tests create their data. */
 module.exports = class PhoneEnvironment extends TestEnvironment {
     customExportConditions = ['require', 'react-native', 'node'];
 
