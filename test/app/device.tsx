@@ -32,8 +32,8 @@ afterEach(async () => {
 });
 
 /** A phone with a fresh install: the whole app on the real Firebase SDK, with stand-ins for the hardware. */
-export async function createDevice(serviceOverrides = {}) {
-    const proxy = await startEmulatorProxy();
+export async function createDevice(serviceOverrides = {}, serverPorts = undefined) {
+    const proxy = await startEmulatorProxy(serverPorts);
     const keyboard = createFakeKeyboard();
     const phoneLine = createFakePhoneLine({isAutomatic: false});
     const network = serviceOverrides.network ?? createFakeNetwork();

@@ -4,7 +4,7 @@ import {connect, createServer} from 'node:net';
 import {LOOPBACK_HOST, PORTS} from '@dev/addresses';
 
 /** Forwards one device's traffic to the emulators. `cut` refuses every connection; `stalled` never answers. */
-export async function startEmulatorProxy() {
+export async function startEmulatorProxy(targetPorts = PORTS) {
     const sockets = new Set();
     let mode = 'open';
     let blockedPort = null;
@@ -31,14 +31,14 @@ export async function startEmulatorProxy() {
 
     /** Refuses one emulator's connections while the others stay reachable. Null lifts the block. */
     function blockService(name) {
-        blockedPort = PORTS[name] ?? null;
+        blockedPort = targetPorts[name] ?? null;
         sockets.forEach((socket) => socket.localPort === ports[name] && socket.destroy());
     }
 
     const servers = [];
     const ports = {};
     for (const name of ['auth', 'firestore', 'functions']) {
-        const server = createServer((socket) => forwardSocket(socket, PORTS[name])).listen(0, LOOPBACK_HOST);
+        const server = createServer((socket) => forwardSocket(socket, targetPorts[name])).listen(0, LOOPBACK_HOST);
         await once(server, 'listening');
         servers.push(server);
         ports[name] = server.address().port;
