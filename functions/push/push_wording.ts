@@ -16,7 +16,7 @@ export const PUSH_WORDING: Record<Language, Record<AlertKind, Pick<PushNotificat
         assigned: {title: 'محادثة جديدة لك', message: 'أُسندت إليك محادثة.'},
         snooze_ended: {title: 'انتهى التأجيل', message: 'أُعيد فتح إحدى محادثاتك المؤجّلة.'},
         new_message: {title: 'رسالة جديدة', message: 'وصلت رسالة من عميل في إحدى محادثاتك.'},
-        unassigned: {title: 'محادثة غير مُسندة', message: 'هناك عميل بانتظار الرد.'},
+        unassigned: {title: 'محادثة غير مسندة', message: 'هناك عميل بانتظار الرد.'},
         mention: {title: 'إشارة جديدة', message: 'أشار إليك أحد زملائك في ملاحظة خاصة.'},
         member_message: {title: 'رسالة من الفريق', message: 'وصلتك رسالة من أحد زملائك.'},
     },

@@ -70,7 +70,7 @@ export function describeEvent(
 ): string {
     const {translate} = locale;
     if (event.type === 'snooze_ended') {
-        return translate('thread.snoozeEnded');
+        return translate('alertKind.snooze_ended');
     }
     const action = describeAction(event, actorId, directory, locale);
     if (actorId === directory.currentAgentId) {

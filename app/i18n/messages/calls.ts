@@ -5,7 +5,7 @@ export const calls = {
     line_connecting: {en: 'Connecting…', ar: 'جارٍ الاتصال بالخط…'},
     line_connected: {en: 'Connected', ar: 'متصل'},
     line_failed: {en: 'Connection failed', ar: 'تعذّر الاتصال بالخط'},
-    line_unconfigured: {en: 'Not set up. Ask your admin', ar: 'غير مجهَّز. تواصل مع المسؤول'},
+    line_unconfigured: {en: 'Not set up. Ask your admin', ar: 'غير مجهَّز. تواصل مع المدير'},
     noExtensionStatus: {en: 'No extension', ar: 'بلا تحويلة'},
     lineNotConnected: {en: 'Phone line not connected', ar: 'خط الهاتف غير متصل'},
 
@@ -13,11 +13,11 @@ export const calls = {
     paste: {en: 'Paste', ar: 'لصق'},
     deleteDigit: {en: 'Delete digit', ar: 'حذف رقم'},
     enterNumber: {en: 'Enter a number', ar: 'أدخل رقمًا'},
-    plusHint: {en: 'Hold for plus', ar: 'اضغط مطولًا لإدخال علامة الزائد'},
-    clearHint: {en: 'Hold to clear the number', ar: 'اضغط مطولًا لمسح الرقم'},
+    plusHint: {en: 'Hold for plus', ar: 'اضغط مطوّلًا لإدخال علامة الزائد'},
+    clearHint: {en: 'Hold to clear the number', ar: 'اضغط مطوّلًا لمسح الرقم'},
     nothingToPaste: {en: 'Copy a phone number first', ar: 'انسخ رقم هاتف أولًا'},
 
-    emptyTitle: {en: 'No calls yet', ar: 'لا مكالمات بعد'},
+    emptyTitle: {en: 'No calls yet', ar: 'لا توجد مكالمات بعد'},
     emptyBody: {en: 'Calls you make and receive appear here.', ar: 'تظهر هنا مكالماتك الصادرة والواردة.'},
     openKeypad: {en: 'Open keypad', ar: 'فتح لوحة الأرقام'},
     hiddenNumber: {en: 'Hidden number', ar: 'رقم محجوب'},
@@ -28,12 +28,12 @@ export const calls = {
     outcome_declined: {en: 'Declined', ar: 'مرفوضة'},
     outcome_busy: {en: 'Busy', ar: 'مشغول'},
     outcome_cancelled: {en: 'Cancelled', ar: 'ملغاة'},
-    outcome_unanswered: {en: 'No answer', ar: 'لا رد'},
+    outcome_unanswered: {en: 'No answer', ar: 'لا يوجد رد'},
     outcome_failed: {en: 'Failed', ar: 'لم تتم'},
 
     phase_incoming: {en: 'Incoming call', ar: 'مكالمة واردة'},
     phase_calling: {en: 'Calling…', ar: 'جارٍ الاتصال…'},
-    phase_ringing: {en: 'Ringing…', ar: 'يرن…'},
+    phase_ringing: {en: 'Ringing…', ar: 'جارٍ الرنين…'},
     phase_answering: {en: 'Connecting…', ar: 'جارٍ التوصيل…'},
     missedCall: {en: 'Missed call', ar: 'مكالمة فائتة'},
     ended_local_hangup: {en: 'Call ended', ar: 'انتهت المكالمة'},
@@ -46,7 +46,7 @@ export const calls = {
     ended_connection_lost: {en: 'Connection lost', ar: 'انقطع الاتصال'},
     ended_failed: {en: 'Call failed', ar: 'تعذّر إجراء المكالمة'},
     microphoneHelp: {
-        en: 'Allow the microphone for Jawab in your phone’s settings, so that the other person can hear you.',
+        en: "Allow the microphone for Jawab in your phone's settings, so that the other person can hear you.",
         ar: 'اسمح لتطبيق جواب باستخدام الميكروفون من إعدادات هاتفك ليسمعك الطرف الآخر.',
     },
 

@@ -18,7 +18,7 @@ export const composer = {
     savedReplies: {en: 'Saved replies', ar: 'الردود المحفوظة'},
     noSavedReplies: {
         en: 'No saved replies yet. Your workspace admin can add them.',
-        ar: 'لا توجد ردود محفوظة بعد. يمكن لمسؤول مساحة العمل إضافتها.',
+        ar: 'لا توجد ردود محفوظة بعد. يمكن لمدير مساحة العمل إضافتها.',
     },
     noMatchingSavedReply: {en: 'No saved reply starts with %{query}', ar: 'لا يوجد رد محفوظ يبدأ بـ %{query}'},
     mention: {en: 'Mention a colleague', ar: 'الإشارة إلى زميل'},
@@ -69,7 +69,7 @@ export const composer = {
     noTemplates: {en: 'No templates yet', ar: 'لا توجد قوالب بعد'},
     noTemplatesBody: {
         en: 'Ask your workspace admin to add the templates that WhatsApp has approved.',
-        ar: 'اطلب من مسؤول مساحة العمل إضافة القوالب التي اعتمدها واتساب.',
+        ar: 'اطلب من مدير مساحة العمل إضافة القوالب التي اعتمدها واتساب.',
     },
     templatePreview: {en: '%{name} will see', ar: 'ما سيصل إلى %{name}'},
     templateVariable: {en: 'Text for %{variable}', ar: 'نص الحقل %{variable}'},

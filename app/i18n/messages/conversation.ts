@@ -7,10 +7,10 @@ export const conversation = {
     resolve: {en: 'Resolve', ar: 'حلّ'},
     reopen: {en: 'Reopen', ar: 'إعادة الفتح'},
     snooze: {en: 'Snooze', ar: 'تأجيل'},
-    viewCustomer: {en: 'View customer', ar: 'عرض العميل'},
+    viewCustomer: {en: 'View customer', ar: 'عرض ملف العميل'},
 
     viewing: {en: '%{name} is viewing', ar: 'مفتوحة الآن لدى %{name}'},
-    typing: {en: '%{name} is typing…', ar: 'يكتب الآن: %{name}'},
+    typing: {en: '%{name} is typing…', ar: 'جارٍ الكتابة: %{name}'},
     viewingWithOthers: {
         en: {one: '%{name} and 1 other are viewing', other: '%{name} and %{count} others are viewing'},
         ar: {
@@ -31,9 +31,9 @@ export const conversation = {
     snoozedChip: {en: 'Until %{time}', ar: 'حتى %{time}'},
     snoozedUntil: {en: 'Snoozed until %{time}', ar: 'مؤجّلة حتى %{time}'},
 
-    openToast: {en: 'Reopened: %{name}', ar: 'أُعيد فتحها: %{name}'},
-    pendingToast: {en: 'Marked pending: %{name}', ar: 'عُلّقت: %{name}'},
-    resolvedToast: {en: 'Resolved: %{name}', ar: 'تم الحل: %{name}'},
+    openToast: {en: 'Reopened: %{name}', ar: 'أُعيد فتح محادثة %{name}'},
+    pendingToast: {en: 'Marked pending: %{name}', ar: 'عُلّقت محادثة %{name}'},
+    resolvedToast: {en: 'Resolved: %{name}', ar: 'حُلّت محادثة %{name}'},
     assignedToast: {en: 'Assigned to %{name}', ar: 'أُسندت إلى %{name}'},
     assignedToYouToast: {en: 'Assigned to you', ar: 'أُسندت إليك'},
     unassignedToast: {en: 'Conversation unassigned', ar: 'أُلغي إسناد المحادثة'},
@@ -58,12 +58,12 @@ export const conversation = {
     searchLabels: {en: 'Search labels', ar: 'ابحث في التصنيفات'},
     noLabels: {
         en: 'No labels yet. Your workspace admin can add them.',
-        ar: 'لا توجد تصنيفات بعد. يمكن لمسؤول مساحة العمل إضافتها.',
+        ar: 'لا توجد تصنيفات بعد. يمكن لمدير مساحة العمل إضافتها.',
     },
 
     snoozeTitle: {en: 'Snooze until', ar: 'تأجيل حتى'},
     snoozeUntil: {en: 'Snooze until %{time}', ar: 'تأجيل حتى %{time}'},
-    snoozeHint: {en: 'It reopens sooner if the customer writes.', ar: 'يُعاد فتحها قبل ذلك إذا كتب العميل.'},
+    snoozeHint: {en: 'It reopens sooner if the customer writes.', ar: 'يُعاد فتحها قبل ذلك إذا وصلت رسالة من العميل.'},
     inOneHour: {en: 'In one hour', ar: 'بعد ساعة'},
     tomorrow: {en: 'Tomorrow morning', ar: 'صباح الغد'},
     nextWeek: {en: 'Next week', ar: 'الأسبوع القادم'},
@@ -76,7 +76,7 @@ export const conversation = {
     searchMacros: {en: 'Search macros', ar: 'ابحث في وحدات الماكرو'},
     noMacros: {
         en: 'No macros yet. Your workspace admin can add them.',
-        ar: 'لا توجد وحدات ماكرو بعد. يمكن لمسؤول مساحة العمل إضافتها.',
+        ar: 'لا توجد وحدات ماكرو بعد. يمكن لمدير مساحة العمل إضافتها.',
     },
     supervisorsOnly: {en: 'Supervisors only', ar: 'للمشرفين فقط'},
     macroNeedsSupervisor: {
@@ -84,12 +84,11 @@ export const conversation = {
         ar: 'هذا الماكرو يُسند المحادثة إلى فريق، لذا يشغّله المشرفون فقط',
     },
     macroToast: {en: 'Macro done: %{name}', ar: 'نُفّذ الماكرو: %{name}'},
-    stepSetStatus: {en: 'Set status to %{value}', ar: 'تغيير الحالة إلى %{value}'},
-    stepSetPriority: {en: 'Set priority to %{value}', ar: 'تغيير الأولوية إلى %{value}'},
-    stepAddLabel: {en: 'Add label %{value}', ar: 'إضافة التصنيف %{value}'},
+    stepSetStatus: {en: 'Set status to %{value}', ar: 'تغيير الحالة إلى «%{value}»'},
+    stepSetPriority: {en: 'Set priority to %{value}', ar: 'تغيير الأولوية إلى «%{value}»'},
+    stepAddLabel: {en: 'Add label %{value}', ar: 'إضافة التصنيف «%{value}»'},
     stepAssignTeam: {en: 'Assign to %{value}', ar: 'إسناد إلى %{value}'},
     stepSendReply: {en: 'Send a reply', ar: 'إرسال رد'},
-    deletedItem: {en: '(deleted)', ar: '(محذوف)'},
 
     unavailableBody: {
         en: 'It was assigned to a colleague or removed.',

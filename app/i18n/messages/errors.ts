@@ -12,7 +12,10 @@ export const errors = {
         en: "The server didn't accept this. Update the app and try again.",
         ar: 'لم يقبل الخادم هذا الطلب. حدّث التطبيق وحاول مرة أخرى.',
     },
-    permission_denied: {en: "Your role doesn't allow this", ar: 'دورك لا يسمح بهذا الإجراء'},
+    permission_denied: {
+        en: "Your role doesn't allow this. Ask your workspace admin.",
+        ar: 'صلاحياتك لا تسمح بهذا الإجراء. تواصل مع مدير مساحة العمل.',
+    },
     not_found: {en: 'This no longer exists', ar: 'لم يعد هذا العنصر موجودًا'},
     server_busy: {en: 'The server is busy. Try again in a moment.', ar: 'الخادم مشغول. حاول بعد لحظات.'},
     unknown_workspace: {en: 'No workspace at this address', ar: 'لا توجد مساحة عمل بهذا العنوان'},
@@ -23,16 +26,16 @@ export const errors = {
     wrong_credentials: {en: 'Wrong email or password', ar: 'البريد الإلكتروني أو كلمة المرور غير صحيحة'},
     account_disabled: {
         en: 'This account is disabled. Ask your workspace admin.',
-        ar: 'هذا الحساب معطّل. تواصل مع مسؤول مساحة العمل.',
+        ar: 'هذا الحساب معطّل. تواصل مع مدير مساحة العمل.',
     },
     too_many_attempts: {
         en: 'Too many attempts. Wait a few minutes or reset your password.',
-        ar: 'محاولات كثيرة. انتظر بضع دقائق أو أعد تعيين كلمة المرور.',
+        ar: 'تجاوزت عدد المحاولات المسموح به. انتظر بضع دقائق أو أعد تعيين كلمة المرور.',
     },
     session_expired: {en: 'The session has ended. Sign in again.', ar: 'انتهت الجلسة. سجّل الدخول من جديد.'},
     storage_write_failed: {
         en: "Couldn't save on this phone. Free some space and try again.",
-        ar: 'تعذّر الحفظ على هذا الهاتف. أفرغ بعض المساحة وحاول مرة أخرى.',
+        ar: 'تعذّر الحفظ على هذا الهاتف. وفّر بعض المساحة وحاول مرة أخرى.',
     },
     stored_value_unreadable: {
         en: "Something saved on this phone couldn't be read. Check your recent drafts and messages.",
@@ -61,8 +64,8 @@ export const errors = {
         ar: 'تعذّر الحذف لأن الرسالة أُرسلت بالفعل',
     },
     reply_window_closed: {
-        en: "Over 24 hours have passed since the customer's last message",
-        ar: 'مضى أكثر من 24 ساعة على آخر رسالة من العميل',
+        en: "Over 24 hours have passed since the customer's last message. Reply when they write again.",
+        ar: 'مضى أكثر من 24 ساعة على آخر رسالة من العميل. يمكنك الرد عند وصول رسالة جديدة.',
     },
     unfilled_variable: {en: 'Fill in every {{…}} before sending', ar: 'أكمل كل حقل {{…}} قبل الإرسال'},
     member_unavailable: {en: 'This colleague is no longer in the workspace', ar: 'لم يعد هذا الزميل في مساحة العمل'},
@@ -78,23 +81,23 @@ export const errors = {
     attachment_missing: {en: 'The file is missing. Attach it again.', ar: 'الملف غير موجود. أرفقه من جديد.'},
     too_many_attachments: {
         en: 'Attach up to %{limit} files at a time',
-        ar: 'يمكن إرفاق %{limit} ملفات كحد أقصى في المرة',
+        ar: 'يمكن إرفاق %{limit} ملفات كحد أقصى في المرة الواحدة',
     },
     voice_note_too_long: {en: 'A voice note can be up to 5 minutes', ar: 'أقصى مدة للرسالة الصوتية 5 دقائق'},
     upload_failed: {en: 'Upload failed', ar: 'تعذّر رفع الملف'},
     channel_unauthorized: {
         en: 'The channel is disconnected. Ask your workspace admin.',
-        ar: 'القناة غير متصلة. تواصل مع مسؤول مساحة العمل.',
+        ar: 'القناة غير متصلة. تواصل مع مدير مساحة العمل.',
     },
     channel_rate_limited: {en: 'The channel is busy. Try again shortly.', ar: 'القناة مشغولة. حاول بعد قليل.'},
     channel_refused: {en: 'The channel refused this message', ar: 'رفضت القناة هذه الرسالة'},
     customer_unreachable: {
-        en: "The customer can't be reached on this channel",
-        ar: 'يتعذّر الوصول إلى العميل عبر هذه القناة',
+        en: "The customer can't be reached on this channel. Try another way.",
+        ar: 'يتعذّر الوصول إلى العميل عبر هذه القناة. جرّب وسيلة أخرى.',
     },
     template_refused: {
         en: 'WhatsApp refused this template. Ask your workspace admin.',
-        ar: 'رفض واتساب هذا القالب. تواصل مع مسؤول مساحة العمل.',
+        ar: 'رفض واتساب هذا القالب. تواصل مع مدير مساحة العمل.',
     },
     invalid_phone_number: {en: 'Enter a valid phone number', ar: 'أدخل رقم هاتف صحيحًا'},
     phone_number_taken: {en: 'Another customer has this number', ar: 'هذا الرقم مسجّل لعميل آخر'},
@@ -103,6 +106,6 @@ export const errors = {
     no_extension: {en: 'No extension is set on your account', ar: 'لا توجد تحويلة مسجّلة لحسابك'},
     line_not_configured: {
         en: "Your phone line isn't set up. Ask your workspace admin.",
-        ar: 'لم يُجهَّز خط هاتفك بعد. تواصل مع مسؤول مساحة العمل.',
+        ar: 'لم يُجهَّز خط هاتفك بعد. تواصل مع مدير مساحة العمل.',
     },
 } satisfies Record<ErrorCode, MessageEntry>;

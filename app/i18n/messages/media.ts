@@ -8,7 +8,7 @@ export const media = {
     documents: {en: 'Files', ar: 'الملفات'},
     preparing: {en: 'Preparing files', ar: 'جارٍ تجهيز الملفات'},
     remove: {en: 'Remove %{name}', ar: 'إزالة %{name}'},
-    notAttached: {en: 'Not attached', ar: 'لم يتم الإرفاق'},
+    notAttached: {en: 'Not attached', ar: 'تعذّر الإرفاق'},
     kilobytes: {en: '%{size} KB', ar: '%{size} ك.ب'},
     megabytes: {en: '%{size} MB', ar: '%{size} م.ب'},
     uploading: {en: 'Uploading %{percent}%', ar: 'جارٍ الرفع %{percent}%'},
@@ -21,8 +21,8 @@ export const media = {
     position: {en: 'Playback position', ar: 'موضع التشغيل'},
     speed: {en: 'Playback speed %{speed}', ar: 'سرعة التشغيل %{speed}'},
     record: {en: 'Record a voice note', ar: 'تسجيل رسالة صوتية'},
-    holdToRecord: {en: 'Hold to record', ar: 'اضغط مطولًا على الزر للتسجيل'},
-    recordHandsFree: {en: 'Record hands-free', ar: 'تسجيل دون ضغط'},
+    holdToRecord: {en: 'Hold to record', ar: 'اضغط مطوّلًا على الزر للتسجيل'},
+    recordHandsFree: {en: 'Record hands-free', ar: 'تسجيل دون ضغط مطوّل'},
     releaseToSend: {en: 'Release to send · Slide up to cancel', ar: 'أفلت للإرسال · اسحب لأعلى للإلغاء'},
     releaseToCancel: {en: 'Release to cancel', ar: 'أفلت للإلغاء'},
     recordingFull: {en: 'Time limit reached', ar: 'بلغت الحد الأقصى للمدة'},
@@ -32,11 +32,11 @@ export const media = {
     cameraDeniedTitle: {en: 'Allow camera access', ar: 'اسمح بالوصول إلى الكاميرا'},
     cameraDeniedBody: {
         en: "Jawab needs the camera to take photos and videos. Turn it on in your phone's settings.",
-        ar: 'يحتاج «جواب» إلى الكاميرا لالتقاط الصور ومقاطع الفيديو. فعّلها من إعدادات هاتفك.',
+        ar: 'يحتاج تطبيق جواب إلى الكاميرا لالتقاط الصور ومقاطع الفيديو. فعّلها من إعدادات هاتفك.',
     },
     microphoneDeniedTitle: {en: 'Allow microphone access', ar: 'اسمح بالوصول إلى الميكروفون'},
     microphoneDeniedBody: {
         en: "Jawab needs the microphone to record voice notes. Turn it on in your phone's settings.",
-        ar: 'يحتاج «جواب» إلى الميكروفون لتسجيل الرسائل الصوتية. فعّله من إعدادات هاتفك.',
+        ar: 'يحتاج تطبيق جواب إلى الميكروفون لتسجيل الرسائل الصوتية. فعّله من إعدادات هاتفك.',
     },
 } satisfies MessageCatalog;

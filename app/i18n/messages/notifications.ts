@@ -5,16 +5,16 @@ import type {MessageCatalog, MessageEntry} from '../message_catalog';
 export const notifications = {
     title: {en: 'Notifications', ar: 'الإشعارات'},
     channelName: {en: 'Conversations and team messages', ar: 'المحادثات ورسائل الفريق'},
-    assigned: {en: 'Assigned to me', ar: 'المحادثات المُسندة إليّ'},
+    assigned: {en: 'Assigned to me', ar: 'المحادثات المسندة إليّ'},
     new_message: {en: 'New message in my conversations', ar: 'رسالة جديدة في محادثاتي'},
-    unassigned: {en: 'New unassigned conversation', ar: 'محادثة جديدة غير مُسندة'},
+    unassigned: {en: 'New unassigned conversation', ar: 'محادثة جديدة غير مسندة'},
     mentions: {en: 'Mentions in notes', ar: 'الإشارات في الملاحظات'},
     teamMessages: {en: 'Team messages', ar: 'رسائل الفريق'},
     alwaysOn: {en: 'Always on', ar: 'مفعّلة دائمًا'},
     permissionDenied: {en: 'Notifications are off for Jawab', ar: 'إشعارات جواب متوقفة'},
     warningBody: {
         en: 'You get alerts only while the app is open.',
-        ar: 'لن تصلك التنبيهات إلا والتطبيق مفتوح.',
+        ar: 'تصلك التنبيهات أثناء فتح التطبيق فقط.',
     },
     registrationFailed: {en: "Couldn't set up notifications", ar: 'تعذّر إعداد الإشعارات'},
     openAlert: {en: 'Tap to open', ar: 'اضغط للفتح'},
@@ -30,7 +30,7 @@ export const alertKind = {
     assigned: {en: 'Assigned to you', ar: 'أُسندت إليك'},
     snooze_ended: {en: 'Snooze ended', ar: 'انتهى التأجيل'},
     new_message: {en: 'New message', ar: 'رسالة جديدة'},
-    unassigned: {en: 'New unassigned conversation', ar: 'محادثة جديدة غير مُسندة'},
+    unassigned: {en: 'New unassigned conversation', ar: 'محادثة جديدة غير مسندة'},
     mention: {en: 'You were mentioned in a note', ar: 'أُشير إليك في ملاحظة'},
     member_message: {en: 'Team message', ar: 'رسالة من الفريق'},
 } satisfies Record<AlertKind, MessageEntry>;

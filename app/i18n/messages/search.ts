@@ -6,8 +6,7 @@ export const search = {
         ar: 'ابحث باسم أو رقم هاتف أو كلمة من رسالة.',
     },
     messages: {en: 'Messages', ar: 'الرسائل'},
-    privateNote: {en: 'Private', ar: 'خاصة'},
     noResults: {en: 'No results', ar: 'لا توجد نتائج'},
-    noResultsBody: {en: 'Check the spelling, or try fewer words.', ar: 'تحقّق من الكتابة، أو جرّب كلمات أقل.'},
+    noResultsBody: {en: 'Check the spelling, or try fewer words.', ar: 'تحقّق من الإملاء، أو جرّب كلمات أقل.'},
     offlineBody: {en: 'Your search runs as soon as you reconnect.', ar: 'سيبدأ البحث فور عودة الاتصال.'},
 } satisfies MessageCatalog;

@@ -33,8 +33,8 @@ export const settings = {
             other: 'لديك %{count} رسالة لم تُرسل بعد، وستُحذف.',
         },
     },
-    confirmSignOut: {en: 'Yes, sign out', ar: 'نعم، سجّل الخروج'},
-    deleteAndSignOut: {en: 'Delete and sign out', ar: 'حذف وتسجيل الخروج'},
+    confirmSignOut: {en: 'Yes, sign out', ar: 'تأكيد تسجيل الخروج'},
+    deleteAndSignOut: {en: 'Delete and sign out', ar: 'حذف الرسائل وتسجيل الخروج'},
 } satisfies MessageCatalog;
 
 export const accounts = {

@@ -4,7 +4,7 @@ export const signIn = {
     title: {en: 'Sign in to Jawab', ar: 'تسجيل الدخول إلى جواب'},
     subtitle: {
         en: 'Use the account your workspace admin created for you.',
-        ar: 'استخدم الحساب الذي أنشأه لك مسؤول مساحة العمل.',
+        ar: 'استخدم الحساب الذي أنشأه لك مدير مساحة العمل.',
     },
     expiredSubtitle: {
         en: 'Your session has ended. Sign in again: your drafts and unsent messages are kept.',

@@ -8,8 +8,8 @@ export const team = {
     emptyTitle: {en: 'No colleagues yet', ar: 'لا يوجد زملاء بعد'},
     emptyBody: {
         en: 'They appear here when your workspace admin adds them.',
-        ar: 'سيظهرون هنا عندما يضيفهم مسؤول مساحة العمل.',
+        ar: 'سيظهرون هنا عندما يضيفهم مدير مساحة العمل.',
     },
-    noMatchTitle: {en: 'No members match', ar: 'لا يوجد أعضاء مطابقون'},
+    noMatchTitle: {en: 'No members match', ar: 'لا توجد نتائج'},
     noMatchBody: {en: 'Search by name, team or extension.', ar: 'ابحث بالاسم أو الفريق أو التحويلة.'},
 } satisfies MessageCatalog;

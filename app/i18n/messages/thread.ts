@@ -31,7 +31,10 @@ export const thread = {
     delivered: {en: 'Delivered', ar: 'وصلت'},
     read: {en: 'Read', ar: 'قُرئت'},
     failed: {en: 'Not sent', ar: 'لم تُرسل'},
-    tooLargeForChannel: {en: 'This file is too large for the channel', ar: 'حجم الملف أكبر مما تقبله القناة'},
+    tooLargeForChannel: {
+        en: 'This file is too large for the channel. Send a smaller one.',
+        ar: 'حجم الملف أكبر مما تقبله القناة. أرسل ملفًا أصغر.',
+    },
     unconfirmed: {en: 'Not confirmed', ar: 'لم يتأكد الإرسال'},
     unconfirmedExplanation: {
         en: 'It may have arrived. A retry could send it twice.',
@@ -41,12 +44,11 @@ export const thread = {
     messageOptions: {en: 'Message', ar: 'الرسالة'},
     noteOptions: {en: 'Private note', ar: 'ملاحظة خاصة'},
     quote: {en: 'Quote', ar: 'اقتباس'},
-    call: {en: 'Call', ar: 'اتصال'},
     linkFailed: {en: 'No app on this phone can open this', ar: 'لا يوجد على هذا الهاتف تطبيق يفتح هذا الرابط'},
 
     loadingMore: {en: 'Loading more messages', ar: 'جارٍ تحميل مزيد من الرسائل'},
     moreWhenOnline: {en: 'More messages load when you reconnect', ar: 'تُحمَّل بقية الرسائل عند عودة الاتصال'},
-    emptyTitle: {en: 'No messages yet', ar: 'لا رسائل بعد'},
+    emptyTitle: {en: 'No messages yet', ar: 'لا توجد رسائل بعد'},
     emptyConversationBody: {en: 'Messages and notes appear here.', ar: 'تظهر هنا الرسائل والملاحظات.'},
     emptyMemberChatBody: {
         en: 'Say hello to %{name}. Only the two of you see this chat.',
@@ -70,7 +72,6 @@ export const thread = {
     labelAdded: {en: 'added the label %{name}', ar: 'إضافة التصنيف «%{name}»'},
     labelRemoved: {en: 'removed the label %{name}', ar: 'إزالة التصنيف «%{name}»'},
     deletedName: {en: '(deleted)', ar: '(محذوف)'},
-    snoozeEnded: {en: 'Snooze ended', ar: 'انتهى التأجيل'},
     automaticallyReopened: {en: 'Conversation reopened', ar: 'أُعيد فتح المحادثة'},
     automaticallyAssigned: {en: 'Automatically assigned to %{name}', ar: 'أُسندت تلقائيًا إلى %{name}'},
     automaticallyAssignedToYou: {en: 'Automatically assigned to you', ar: 'أُسندت إليك تلقائيًا'},

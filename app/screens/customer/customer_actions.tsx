@@ -84,7 +84,7 @@ export function CustomerActions({contact, conversationsState, onEdit, onOpenConv
             />
             <ActionTile
                 icon='phone-outline'
-                label={translate('customers.callAction')}
+                label={translate('calls.call')}
                 isAvailable={phone !== null}
                 onPress={() => (phone ? placeCall(phone) : showMissingField('customers.callNeedsPhone'))}
             />

@@ -43,7 +43,7 @@ function ConversationRow({conversation, onPress}: {conversation: Conversation; o
     const title = translate(`status.${status}`);
     const preview = lastMessage && formatMessagePreview(lastMessage, locale);
     const snippet =
-        lastMessage?.kind === 'note' ? joinDetails([translate('search.privateNote'), preview], locale) : preview;
+        lastMessage?.kind === 'note' ? joinDetails([translate('thread.private'), preview], locale) : preview;
     return (
         <ListRow
             leading={

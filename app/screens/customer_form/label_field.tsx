@@ -20,7 +20,7 @@ export function LabelField({selectedIds, error, onChange}: Props) {
     return (
         <View style={styles.field}>
             <Text role='heading' size={13} weight='semibold' color='secondaryText'>
-                {translate('customers.labels')}
+                {translate('conversation.labels')}
             </Text>
             {error ? <InlineError message={error} /> : null}
             <View style={styles.chips}>

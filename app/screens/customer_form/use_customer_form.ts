@@ -25,7 +25,7 @@ const FIELD_ERROR_KEYS: Partial<Record<string, MessageKey>> = {
     name_required: 'customers.nameRequired',
     too_long: 'customers.tooLong',
     invalid_phone_number: 'errors.invalid_phone_number',
-    invalid_email: 'customers.invalidEmail',
+    invalid_email: 'signIn.invalidEmail',
 } satisfies Partial<Record<ContactFieldError, MessageKey>>;
 
 function getFormValues(contact: Contact | undefined): FormValues {

@@ -34,7 +34,7 @@ export function MemberHeader({member, onBack}: {member: Agent; onBack: () => voi
                 extension ? (
                     <IconButton
                         icon='phone-outline'
-                        label={translate('thread.call')}
+                        label={translate('calls.call')}
                         onPress={() => placeCall(extension)}
                     />
                 ) : null

@@ -11,7 +11,13 @@ type Props = {contactState: LiveData<Contact | null>; skeleton: ReactNode};
 export function MissingContactState({contactState: {data, status, isOffline}, skeleton}: Props) {
     const {translate} = useLocale();
     if (data === null || status === 'denied') {
-        return <EmptyState icon='account-off-outline' title={translate('customers.unavailableTitle')} />;
+        return (
+            <EmptyState
+                icon='account-off-outline'
+                title={translate('customers.unavailableTitle')}
+                body={translate('customers.unavailableBody')}
+            />
+        );
     }
     return isOffline ? <OfflineState /> : skeleton;
 }

@@ -23,7 +23,7 @@ export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
                 isSelected={teamId === null && !colleagues.some(({id}) => id === colleagueId)}
                 onPress={() => onChangeFilters({teamId: null, colleagueId: null})}
             />
-            {teams.length > 0 ? <SectionTitle title={translate('inbox.teams')} /> : null}
+            {teams.length > 0 ? <SectionTitle title={translate('conversation.teams')} /> : null}
             {teams.map(({id, name}) => (
                 <OptionRow
                     key={id}
@@ -33,7 +33,7 @@ export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
                     onPress={() => onChangeFilters({teamId: id, colleagueId: null})}
                 />
             ))}
-            {colleagues.length > 0 ? <SectionTitle title={translate('inbox.colleagues')} /> : null}
+            {colleagues.length > 0 ? <SectionTitle title={translate('conversation.colleagues')} /> : null}
             {colleagues.map(({id, name, avatar_url: avatarUrl, availability}) => (
                 <OptionRow
                     key={id}

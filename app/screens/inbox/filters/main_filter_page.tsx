@@ -46,7 +46,7 @@ export function MainFilterPage({view, onChangeFilters, onOpenPage}: Props) {
                 onChange={(channels) => onChangeFilters({channels})}
             />
             <FilterChips
-                title={translate('inbox.priority')}
+                title={translate('conversation.priority')}
                 options={PRIORITIES.map((value) => ({value, label: translate(`priority.${value}`)}))}
                 selection={filters.priorities}
                 onChange={(priorities) => onChangeFilters({priorities})}

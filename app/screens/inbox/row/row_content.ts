@@ -67,7 +67,7 @@ function getUnsentSnippet({state, attachment, body}: OutboxMessage, locale: Loca
 
 function getMessageSnippet(message: MessagePreview | null, locale: Locale): Snippet {
     if (!message) {
-        return {marker: null, contentType: null, text: locale.translate('inbox.noMessages')};
+        return {marker: null, contentType: null, text: locale.translate('thread.emptyTitle')};
     }
     const outgoingMarker = message.kind === 'note' ? 'privateNote' : message.delivery;
     return {
@@ -94,7 +94,7 @@ export function buildRowContent(sources: RowSources, locale: Locale) {
         statusText:
             snoozedUntil === null
                 ? statusText
-                : locale.translate('inbox.wakeTime', {time: formatDayAndTime(snoozedUntil, now, locale)}),
+                : locale.translate('conversation.snoozedChip', {time: formatDayAndTime(snoozedUntil, now, locale)}),
         assignee,
         team: conversation.assignee_agent_id === null ? team : undefined,
         labels: conversation.label_ids.flatMap((id) => labelsById.get(id) ?? []),

@@ -7,7 +7,7 @@ export function useDescribeMacroAction(): (action: MacroAction) => string {
     const {translate} = useLocale();
     const labels = useWorkspaceList('labels');
     const teams = useWorkspaceList('teams');
-    const deletedName = translate('conversation.deletedItem');
+    const deletedName = translate('thread.deletedName');
     return ({type, value}) => {
         switch (type) {
             case 'set_status':

@@ -21,7 +21,7 @@ export function PhoneNumberSheet({isOpen, phoneNumber, onClose}: Props) {
             <RowGroup>
                 <OptionRow
                     icon='phone-outline'
-                    label={translate('thread.call')}
+                    label={translate('calls.call')}
                     onPress={() => closeAndRun(placeCall)}
                 />
                 <OptionRow icon='content-copy' label={translate('common.copy')} onPress={() => closeAndRun(copyText)} />
