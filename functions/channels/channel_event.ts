@@ -8,6 +8,8 @@ export type InboundAttachment = Omit<AttachmentMetadata, 'id'> & {source: string
 export type InboundMessage = {
     external_id: string;
     external_customer_id: string;
+    /** WhatsApp's user id beside a visible number. It becomes the only id if the customer hides the number. */
+    alternate_customer_id?: string | null;
     customer_name: string | null;
     /** E.164. */
     customer_phone: string | null;

@@ -4,6 +4,7 @@ import type {Message} from '@domain/message';
 import {documentIdSchema} from '../callable';
 import {getMessagesCollection} from '../collections';
 import {getCustomerConversationSnapshot} from '../conversations/conversation_lookup';
+import {linkCustomerIds} from '../conversations/link_customer_ids';
 import {applyEcho} from '../messages/apply_echo';
 import {applyReaction} from '../messages/apply_reaction';
 import {applyReceipt, applyWatermark} from '../messages/apply_receipt';
@@ -64,6 +65,9 @@ export async function handleChannelEvent(
     channel: Channel,
     event: ChannelEvent,
 ): Promise<string | null> {
+    if (event.type === 'message') {
+        await linkCustomerIds(context, channel.id, event);
+    }
     if (event.type === 'message' && !event.is_echo) {
         return receiveMessage(context, channel, event);
     }

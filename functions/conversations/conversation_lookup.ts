@@ -1,15 +1,27 @@
-import {createHash} from 'node:crypto';
-
-import type {DocumentSnapshot} from 'firebase-admin/firestore';
+import type {DocumentReference, DocumentSnapshot} from 'firebase-admin/firestore';
 
 import type {Agent} from '@domain/agent';
 import type {Channel} from '@domain/channel';
+import {getWorkspacePath} from '@domain/collections';
 import type {Contact} from '@domain/contact';
 import type {Conversation} from '@domain/conversation';
 import {DomainError} from '@domain/errors';
 import {canReadConversation} from '@domain/permissions';
 
-import {getCollection, type WorkspaceDatabase} from '../collections';
+import {getCollection, getTypedCollection, type WorkspaceDatabase} from '../collections';
+import {createHashId} from '../hash_id';
+
+/** Leads from one of a customer's ids on a channel to the conversation that is stored under another. */
+type CustomerAlias = {id: string; conversation_id: string};
+
+export function getCustomerAliasReference(
+    {firestore, workspaceId}: WorkspaceDatabase,
+    channelId: string,
+    externalCustomerId: string,
+): DocumentReference<CustomerAlias> {
+    const aliases = getTypedCollection<CustomerAlias>(firestore, getWorkspacePath(workspaceId, 'customerAliases'));
+    return aliases.doc(createHashId(channelId, externalCustomerId));
+}
 
 export function getConversationSnapshot(
     database: WorkspaceDatabase,
@@ -43,8 +55,12 @@ export async function getCustomerConversationSnapshot(
         .where('external_customer_id', '==', externalCustomerId)
         .limit(1)
         .get();
-    const derivedId = createHash('sha256').update(`${channelId}/${externalCustomerId}`).digest('hex').slice(0, 32);
-    return docs[0] ?? getConversationSnapshot(database, derivedId);
+    if (docs[0]) {
+        return docs[0];
+    }
+    const alias = (await getCustomerAliasReference(database, channelId, externalCustomerId).get()).data();
+    const derivedId = createHashId(channelId, externalCustomerId).slice(0, 32);
+    return getConversationSnapshot(database, alias?.conversation_id ?? derivedId);
 }
 
 export function buildNewConversation(

@@ -40,6 +40,7 @@ const BUILDERS = {
     memberChats: defineServerDocument('memberChats', (ownerId) => ({member_ids: [ownerId, 'peer']})),
     memberMessages: defineServerDocument('memberMessages', (ownerId) => ({member_ids: [ownerId, 'peer']})),
     messages: defineServerDocument(`conversations/${CONVERSATION_ID}/messages`),
+    pendingReactions: defineServerDocument(`conversations/${CONVERSATION_ID}/pendingReactions`),
 };
 
 /** The filter with which a query proves ownership. */
@@ -90,6 +91,8 @@ const ACCESS_TABLE = [
     ['contactSearchIndex', 'workspace', {}],
     ['messageSearchIndex', 'workspace', {}],
     ['deferredEvents', 'workspace', {}],
+    ['pendingReactions', 'workspace', {}],
+    ['customerAliases', 'workspace', {}],
     ['unknownCollection', 'workspace', {}],
 ];
 

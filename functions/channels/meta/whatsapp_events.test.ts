@@ -19,6 +19,7 @@ it('translates a text with its sender and the time at which the customer sent it
         type: 'message',
         external_id: 'wamid.1',
         external_customer_id: CUSTOMER_NUMBER,
+        alternate_customer_id: 'SA.1001',
         customer_name: 'نورة السالم',
         customer_phone: '+966500000001',
         is_echo: false,

@@ -79,8 +79,13 @@ function identifyCustomer(message: InferType<typeof messageSchema>, contacts: Co
     if (!id) {
         return null;
     }
-    const profile = contacts.find((contact) => contact.wa_id === id || contact.user_id === id)?.profile;
-    return {id, name: profile?.name || profile?.username || null, phone: getWhatsAppPhoneNumber(id)};
+    const contact = contacts.find((candidate) => candidate.wa_id === id || candidate.user_id === id);
+    return {
+        id,
+        alternateId: (number && (userId || contact?.user_id)) || null,
+        name: contact?.profile?.name || contact?.profile?.username || null,
+        phone: getWhatsAppPhoneNumber(id),
+    };
 }
 
 function parseMessage(message: unknown, contacts: Contact[], isEcho: boolean): ChannelEvent | null {
@@ -99,6 +104,7 @@ function parseMessage(message: unknown, contacts: Contact[], isEcho: boolean): C
         type: 'message',
         external_id: message.id,
         external_customer_id: customer.id,
+        alternate_customer_id: customer.alternateId,
         customer_name: customer.name,
         customer_phone: customer.phone,
         is_echo: isEcho,
