@@ -2,6 +2,7 @@ import {createHash, randomUUID} from 'node:crypto';
 
 import {getWorkspaceReference} from '@functions/collections';
 import {getChannelRouteId, getChannelRoutes, getChannelSecrets, getLineSecrets} from '@functions/secrets';
+import {findWorkspace} from '@functions/workspaces/workspace_lookup';
 import {
     applyFile,
     buildWorkspaceFile,
@@ -10,8 +11,6 @@ import {
     SECRETS,
 } from '@test/factories/provisioning';
 import {getDocument, getDocuments} from '@test/factories/workspace';
-
-import {findWorkspace} from './lookups';
 
 async function readData(reference) {
     return (await reference.get()).data();

@@ -1,12 +1,12 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 
 import type {Agent} from '@domain/agent';
-import {getCollection, type WorkspaceDatabase} from '@functions/collections';
+import {getCollection, getWorkspacesCollection, type WorkspaceDatabase} from '@functions/collections';
 import {releaseAgentConversations} from '@functions/conversations/release_agent_conversations';
 import {getLineSecrets} from '@functions/secrets';
 
 import type {AdminServices} from './admin_services';
-import {getAgent, getWorkspacesCollection, type AgentSelector} from './lookups';
+import {getAgent, type AgentSelector} from './lookups';
 
 async function removeAccess(database: WorkspaceDatabase, agentId: string): Promise<void> {
     const registrations = await getCollection(database, 'pushRegistrations').where('agent_id', '==', agentId).get();

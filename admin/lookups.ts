@@ -1,9 +1,8 @@
-import type {CollectionReference, Firestore, Query} from 'firebase-admin/firestore';
+import type {Firestore, Query} from 'firebase-admin/firestore';
 
 import type {Agent} from '@domain/agent';
-import type {Workspace} from '@domain/workspace';
-import {normalizeWorkspaceAddress} from '@domain/workspace_address';
-import {getCollection, getTypedCollection} from '@functions/collections';
+import {getCollection} from '@functions/collections';
+import {findWorkspace} from '@functions/workspaces/workspace_lookup';
 
 import {AdminError} from './admin_error';
 import {getNaturalKey} from './definition/natural_key';
@@ -11,25 +10,12 @@ import {getNaturalKey} from './definition/natural_key';
 /** As typed on the command line. */
 export type AgentSelector = {address: string; email: string};
 
-export function getWorkspacesCollection(firestore: Firestore): CollectionReference<Workspace> {
-    return getTypedCollection(firestore, 'workspaces');
-}
-
-export function getBaseUrl(address: string): string {
-    return `https://${address}`;
-}
-
 export async function readDocuments<Data>(query: Query<Data>): Promise<Data[]> {
     return (await query.get()).docs.map((snapshot) => snapshot.data());
 }
 
-export async function findWorkspace(firestore: Firestore, address: string): Promise<Workspace | undefined> {
-    const query = getWorkspacesCollection(firestore).where('base_url', '==', getBaseUrl(address));
-    return (await readDocuments(query))[0];
-}
-
 export async function getAgent(firestore: Firestore, {address, email}: AgentSelector): Promise<Agent> {
-    const workspace = await findWorkspace(firestore, normalizeWorkspaceAddress(address) ?? address);
+    const workspace = await findWorkspace(firestore, address);
     if (!workspace) {
         throw new AdminError(`no workspace has the address (${address})`);
     }

@@ -5,7 +5,7 @@ import type {ErrorCode} from './errors';
 export const MESSAGE_KINDS = ['reply', 'note'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
-export type SenderType = 'contact' | 'agent' | 'system';
+type SenderType = 'contact' | 'agent' | 'system';
 
 /** `unconfirmed`: the channel call ended with an unknown result, and is never repeated automatically. */
 export type Delivery = 'sending' | 'unconfirmed' | 'sent' | 'delivered' | 'read' | 'failed';

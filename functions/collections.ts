@@ -27,8 +27,12 @@ export function getTypedCollection<Data extends DocumentData>(
     });
 }
 
+export function getWorkspacesCollection(firestore: Firestore): CollectionReference<Workspace> {
+    return getTypedCollection(firestore, 'workspaces');
+}
+
 export function getWorkspaceReference({firestore, workspaceId}: WorkspaceDatabase): DocumentReference<Workspace> {
-    return getTypedCollection<Workspace>(firestore, 'workspaces').doc(workspaceId);
+    return getWorkspacesCollection(firestore).doc(workspaceId);
 }
 
 export function getCollection<Name extends keyof WorkspaceCollections>(

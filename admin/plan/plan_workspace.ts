@@ -1,6 +1,6 @@
 import {getWorkspaceReference} from '@functions/collections';
+import {getBaseUrl} from '@functions/workspaces/workspace_lookup';
 
-import {getBaseUrl} from '../lookups';
 import {planChannels} from './plan_channels';
 import {planLabels, planMacros, planSavedReplies, planTeams, planTemplates} from './plan_content';
 import type {IdsByName, PlanContext} from './plan_context';

@@ -4,10 +4,11 @@ import type {Auth, UserRecord} from 'firebase-admin/auth';
 
 import {getCollection, getWorkspaceReference} from '@functions/collections';
 import {getChannelRouteId, getChannelRoutes, getChannelSecrets, getLineSecrets} from '@functions/secrets';
+import {findWorkspace} from '@functions/workspaces/workspace_lookup';
 
 import type {AdminServices} from '../admin_services';
 import type {WorkspaceDefinition} from '../definition/definition_schema';
-import {findWorkspace, readDocuments} from '../lookups';
+import {readDocuments} from '../lookups';
 
 const MAX_USERS_PER_LOOKUP = 100;
 

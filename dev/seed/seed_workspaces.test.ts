@@ -4,11 +4,11 @@ import {getAuth} from 'firebase-admin/auth';
 
 import {CHANNEL_TYPES} from '@domain/channel';
 import {STATUSES} from '@domain/conversation';
+import {findWorkspace} from '@functions/workspaces/workspace_lookup';
 import {getAdminApp, getAdminFirestore} from '@test/factories/admin_app';
 import {getDocuments} from '@test/factories/workspace';
 
 import {getMediaInfo} from '../stand_in/client';
-import {findWorkspace} from '../stand_in/workspace_routes';
 import {seedWorkspaces} from './seed_workspaces';
 
 const suffix = `-${randomBytes(4).toString('hex')}`;

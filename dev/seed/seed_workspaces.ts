@@ -12,10 +12,10 @@ import {deactivateAgent} from '@admin/deactivate_agent';
 import {parseWorkspaceDefinition} from '@admin/parse_workspace_definition';
 import {getWorkspaceReference} from '@functions/collections';
 import {runIndependently} from '@functions/run_independently';
+import {findWorkspace} from '@functions/workspaces/workspace_lookup';
 
 import {PROJECT_ID} from '../addresses';
 import {getEmulatorApp} from '../backend/admin_app';
-import {findWorkspace} from '../stand_in/workspace_routes';
 import {seedCallLogs} from './call_logs';
 import {seedContacts} from './contacts';
 import {INACTIVE_CONVERSATIONS} from './conversations/inactive';

@@ -4,14 +4,13 @@ import {object, string, ValidationError} from 'yup';
 import {ATTACHMENT_TYPES} from '@domain/attachment';
 import {CHANNEL_TYPES, type Channel} from '@domain/channel';
 import {normalizePhoneNumber} from '@domain/phone_number';
-import {normalizeWorkspaceAddress} from '@domain/workspace_address';
 import type {InboundMessage} from '@functions/channels/channel_event';
 import {getCollection} from '@functions/collections';
+import {findWorkspace} from '@functions/workspaces/workspace_lookup';
 
 import {buildCustomerMessage, getCustomerIdentity, uploadCustomerFile, type CustomerIdentity} from './customer_message';
 import type {CustomerInput} from './protocol';
 import {readSample, SAMPLE_NAMES, UNMEASURED_FILE, type FileContents} from './samples';
-import {findWorkspace} from './workspace_routes';
 
 export type Customer = {channel: Channel; identity: CustomerIdentity};
 
@@ -32,7 +31,7 @@ const contentSchema = object({
 /** Throws a `ValidationError` that names the field at fault. */
 export async function resolveCustomer(firestore: Firestore, address: string, input: unknown): Promise<Customer> {
     const {channel: type, name, phone} = customerSchema.validateSync(input);
-    const workspace = await findWorkspace(firestore, normalizeWorkspaceAddress(address) ?? address);
+    const workspace = await findWorkspace(firestore, address);
     if (!workspace) {
         throw new ValidationError(`no workspace has the address (${address})`);
     }

@@ -6,7 +6,8 @@ import {DomainError} from '@domain/errors';
 import {MAX_LABELS_PER_DOCUMENT} from '@domain/limits';
 
 import {documentIdSchema} from '../callable';
-import {getCollection, getWorkspaceReference, type WorkspaceDatabase} from '../collections';
+import {getWorkspaceReference, type WorkspaceDatabase} from '../collections';
+import {getDocumentsById} from '../get_documents_by_id';
 
 const nullableTextSchema = string().nullable().defined();
 
@@ -35,11 +36,6 @@ function convertToDomainError({message: fieldError, path}: ValidationError): Dom
     }
 }
 
-async function getExistingLabelIds(database: WorkspaceDatabase, labelIds: string[]): Promise<string[]> {
-    const snapshots = await Promise.all(labelIds.map((id) => getCollection(database, 'labels').doc(id).get()));
-    return snapshots.filter(({exists}) => exists).map(({id}) => id);
-}
-
 /** Returns `typedFields` in their stored form. Drops the id of a deleted label, which no form could remove. */
 export async function parseContactFields(
     database: WorkspaceDatabase,
@@ -51,7 +47,8 @@ export async function parseContactFields(
     }
     try {
         const fields = createContactSchema(workspace.default_region).validateSync(typedFields, {stripUnknown: true});
-        return {...fields, label_ids: await getExistingLabelIds(database, fields.label_ids)};
+        const labels = await getDocumentsById(database, 'labels', fields.label_ids);
+        return {...fields, label_ids: labels.map(({id}) => id)};
     } catch (error) {
         throw error instanceof ValidationError ? convertToDomainError(error) : error;
     }

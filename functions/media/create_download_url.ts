@@ -2,10 +2,10 @@ import {object, string} from 'yup';
 
 import {DomainError} from '@domain/errors';
 import {DOWNLOAD_URL_LIFETIME_SECONDS} from '@domain/limits';
-import {canReadConversation} from '@domain/permissions';
 
 import type {Callable} from '../callable';
 import {getCollection} from '../collections';
+import {getConversationSnapshot, requireReadableConversation} from '../conversations/conversation_lookup';
 
 const MAX_STORAGE_KEY_CHARACTERS = 512;
 
@@ -22,13 +22,7 @@ export const createDownloadUrl: Callable<'createDownloadUrl'> = {
             throw new DomainError('attachment_missing', `storage_key (${storageKey}) names no stored attachment`);
         }
 
-        const conversation = (await getCollection(context, 'conversations').doc(record.conversation_id).get()).data();
-        if (!conversation || !canReadConversation(context.caller, conversation)) {
-            throw new DomainError(
-                'conversation_unavailable',
-                `uid (${context.caller.id}) may not read conversation (${record.conversation_id})`,
-            );
-        }
+        requireReadableConversation(context.caller, await getConversationSnapshot(context, record.conversation_id));
         return {
             url: await context.objectStore.createDownloadUrl(storageKey, DOWNLOAD_URL_LIFETIME_SECONDS),
             expires_at: context.getCurrentTime() + DOWNLOAD_URL_LIFETIME_SECONDS * 1000,

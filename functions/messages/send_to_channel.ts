@@ -8,7 +8,7 @@ import {getCollection, getMessagesCollection} from '../collections';
 import {getConversationSnapshot} from '../conversations/conversation_lookup';
 import type {WorkspaceContext} from '../services';
 
-const DOWNLOAD_URL_LIFETIME_SECONDS = 60 * 60;
+const OUTBOUND_URL_LIFETIME_SECONDS = 60 * 60;
 
 async function buildOutboundMessage(
     context: WorkspaceContext,
@@ -16,7 +16,7 @@ async function buildOutboundMessage(
     {client_id: clientId, body, attachments: [attachment], quote, content}: Message,
 ): Promise<OutboundMessage> {
     const quoted = quote && (await getMessagesCollection(context, conversation.id).doc(quote.message_id).get()).data();
-    const createUrl = (key: string) => context.objectStore.createDownloadUrl(key, DOWNLOAD_URL_LIFETIME_SECONDS);
+    const createUrl = (key: string) => context.objectStore.createDownloadUrl(key, OUTBOUND_URL_LIFETIME_SECONDS);
     return {
         client_id: clientId,
         external_customer_id: conversation.external_customer_id,

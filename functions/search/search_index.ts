@@ -1,5 +1,3 @@
-import {createHash} from 'node:crypto';
-
 import type {CollectionReference, WriteBatch} from 'firebase-admin/firestore';
 
 import type {SearchHit} from '@domain/callables';
@@ -10,6 +8,7 @@ import {formatPhoneNumber} from '@domain/phone_number';
 import {getIndexTokens} from '@domain/search_text';
 
 import {getTypedCollection, type WorkspaceDatabase} from '../collections';
+import {createHashId} from '../hash_id';
 
 /** Holds no access data, so a reassignment rewrites no entry. */
 export type MessageIndexEntry = {
@@ -47,7 +46,7 @@ export function indexMessage(batch: WriteBatch, database: WorkspaceDatabase, mes
     }
     const {id, conversation_id, sequence, body, kind, created_at} = message;
     // A search cursor holds this id, so it must reveal nothing about a message that the caller may not read.
-    const entryId = createHash('sha256').update(`${conversation_id}/${id}`).digest('hex');
+    const entryId = createHashId(conversation_id, id);
     batch.set(getMessageIndex(database).doc(entryId), {
         id: entryId,
         tokens,

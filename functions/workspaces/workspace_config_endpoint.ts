@@ -1,29 +1,18 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {onRequest} from 'firebase-functions/https';
 
-import type {Workspace} from '@domain/workspace';
-import {normalizeWorkspaceAddress} from '@domain/workspace_address';
 import type {WorkspaceConfig} from '@domain/workspace_config';
 
-import {getTypedCollection} from '../collections';
+import {findWorkspace} from './workspace_lookup';
 
 type ProjectConfig = Pick<WorkspaceConfig, 'functions_region' | 'firebase'>;
-
-async function findWorkspaceByHost(firestore: Firestore, host: string): Promise<Workspace | undefined> {
-    const address = normalizeWorkspaceAddress(host);
-    if (address === null) {
-        return undefined;
-    }
-    const workspaces = getTypedCollection<Workspace>(firestore, 'workspaces');
-    return (await workspaces.where('base_url', '==', `https://${address}`).limit(1).get()).docs[0]?.data();
-}
 
 /** Firebase Hosting rewrites `WORKSPACE_CONFIG_PATH` to this function on every workspace's domain. */
 export function createWorkspaceConfigEndpoint(firestore: Firestore, getProjectConfig: () => ProjectConfig) {
     return onRequest({invoker: 'public'}, async (request, response) => {
         // Behind Hosting, Host names the function. Each proxy appends to X-Forwarded-Host.
         const host = request.get('X-Forwarded-Host')?.split(',')[0] ?? request.get('Host') ?? '';
-        const workspace = await findWorkspaceByHost(firestore, host);
+        const workspace = await findWorkspace(firestore, host);
         if (!workspace) {
             response.sendStatus(404);
             return;
