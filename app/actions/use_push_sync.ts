@@ -16,6 +16,7 @@ export function useSyncPushRegistrations(): () => void {
 /** Syncs when the accounts, the token or the language change, and retries on reconnecting and on resuming. */
 export function usePushSync(): void {
     const {push} = useServices();
+    const {cancelSyncs} = usePushRegistrar();
     const syncRegistrations = useSyncPushRegistrations();
     const appNames = useStore(useSessionManager().store, ({accounts}) =>
         accounts.map((account) => account.app_name).join(),
@@ -25,4 +26,5 @@ export function usePushSync(): void {
 
     useEffect(() => syncRegistrations(), [syncRegistrations, appNames, isOnline, isAppActive]);
     useEffect(() => push.onTokenChange(syncRegistrations), [push, syncRegistrations]);
+    useEffect(() => cancelSyncs, [cancelSyncs]);
 }

@@ -50,6 +50,7 @@ export async function loadPushRegistrar(
     const store = createStore<{failedAccountIds: string[]}>(() => ({failedAccountIds: []}));
     const removedAppNames = new Set<string>();
     let lastSync = Promise.resolve();
+    let syncController = new AbortController();
 
     function updateState(changes: Partial<StoredState>): Promise<void> {
         state = {...state, ...changes};
@@ -70,33 +71,35 @@ export async function loadPushRegistrar(
         return accounts.filter((account) => !account.is_expired && !removedAppNames.has(account.app_name));
     }
 
-    async function registerAccount(account: SavedAccount, {platform, token}: DeviceToken): Promise<void> {
+    async function registerAccount(account: SavedAccount, {platform, token}: DeviceToken, signal: AbortSignal) {
         if (state.registrations.some((entry) => entry.app_name === account.app_name && entry.token === token)) {
             return;
         }
         const reference = getRegistrationReference(account);
         const registration = {id: reference.id, agent_id: account.agent.id, platform, token};
-        await rejectOnTimeout(setDoc(reference, registration), REGISTER_TIMEOUT_MS);
+        await rejectOnTimeout(setDoc(reference, registration), REGISTER_TIMEOUT_MS, signal);
         await updateState({registrations: [...getOtherRegistrations(account), {app_name: account.app_name, token}]});
     }
 
     /** Resolves to the ids of the accounts that could not be registered. */
-    async function registerAccounts(channelName: string): Promise<string[]> {
+    async function registerAccounts(channelName: string, signal: AbortSignal): Promise<string[]> {
         if (state.is_token_obsolete) {
             await push.unregister();
             await updateState({is_token_obsolete: false, registrations: []});
         }
-        if (getSignedInAccounts().length === 0 || !network.isOnline()) {
+        if (signal.aborted || getSignedInAccounts().length === 0 || !network.isOnline()) {
             return [];
         }
-        const deviceToken = await rejectOnTimeout(push.register(channelName), REGISTER_TIMEOUT_MS);
+        const deviceToken = await rejectOnTimeout(push.register(channelName), REGISTER_TIMEOUT_MS, signal);
         // Android would show the prompt again after a first refusal.
         if (!state.has_requested_permission) {
             await updateState({has_requested_permission: true});
             push.requestPermission().catch(onError);
         }
         const accounts = getSignedInAccounts();
-        const results = await Promise.allSettled(accounts.map((account) => registerAccount(account, deviceToken)));
+        const results = await Promise.allSettled(
+            accounts.map((account) => registerAccount(account, deviceToken, signal)),
+        );
         return accounts.filter((_account, index) => results[index]?.status === 'rejected').map(({id}) => id);
     }
 
@@ -112,11 +115,18 @@ export async function loadPushRegistrar(
 
     /** Writes only what has changed. Never rejects: a failure shows in `store` until a later call succeeds. */
     function syncRegistrations(channelName: string): Promise<void> {
+        const {signal} = syncController;
         lastSync = lastSync
-            .then(() => registerAccounts(channelName))
+            .then(() => registerAccounts(channelName, signal))
             .catch(() => getSignedInAccounts().map(({id}) => id))
             .then((failedAccountIds) => store.setState({failedAccountIds}));
         return lastSync;
+    }
+
+    /** Ends the running sync and those that wait for it. A later `syncRegistrations` runs as usual. */
+    function cancelSyncs(): void {
+        syncController.abort();
+        syncController = new AbortController();
     }
 
     /** If the server cannot be told, the next sync invalidates the token and registers the other accounts anew. */
@@ -129,5 +139,5 @@ export async function loadPushRegistrar(
         });
     }
 
-    return {store, syncRegistrations, unregisterAccount};
+    return {store, syncRegistrations, cancelSyncs, unregisterAccount};
 }

@@ -42,6 +42,7 @@ export function startLiveSubscription<Data>(
     storedCache: StoredCache,
 ): LiveSubscription {
     let stopListening = () => {};
+    let isStopped = false;
     let failureCount = 0;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let offlineTimer: ReturnType<typeof setTimeout> | undefined;
@@ -121,7 +122,7 @@ export function startLiveSubscription<Data>(
     async function loadStoredData(): Promise<void> {
         const storedData = await storedCache.readData<Data>(key);
         const {data, status} = getState();
-        if (storedData !== undefined && data === undefined && status !== 'denied') {
+        if (!isStopped && storedData !== undefined && data === undefined && status !== 'denied') {
             updateState({data: storedData});
         }
     }
@@ -134,6 +135,7 @@ export function startLiveSubscription<Data>(
     return {
         restart: startListening,
         stop: () => {
+            isStopped = true;
             stopListening();
             clearTimeout(retryTimer);
             clearOfflineTimer();
