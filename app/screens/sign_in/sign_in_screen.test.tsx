@@ -2,10 +2,12 @@ import {screen} from '@testing-library/react-native';
 import * as secureStore from 'expo-secure-store';
 
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '@dev/addresses';
+import {revokeSession, setAppState} from '@test/app/account_actions';
 import {createDevice} from '@test/app/device';
 import {launchSignedIn, pressButton, submitSignIn, typeIntoField} from '@test/app/user_actions';
 import {createLogin} from '@test/factories/login';
-import {createWorkspace, updateDocument} from '@test/factories/workspace';
+import {createConversation, createWorkspace, updateDocument} from '@test/factories/workspace';
+import {startJsonServer} from '@test/server/loopback_server';
 
 async function launchSignIn(loginOverrides = {}) {
     const workspace = await createWorkspace();
@@ -13,6 +15,17 @@ async function launchSignIn(loginOverrides = {}) {
     const device = await createDevice();
     device.launchApp();
     return {workspace, device, credentials: {address: workspace.address, email: workspace.agent.email}};
+}
+
+function findSecureEntry(agent) {
+    const [key, value] = [...secureStore.valuesByKey].find(([, storedValue]) => storedValue.includes(agent.id));
+    return {key, user: JSON.parse(value)};
+}
+
+function expireIdToken(agent) {
+    const {key, user} = findSecureEntry(agent);
+    user.stsTokenManager.expirationTime = 1;
+    secureStore.valuesByKey.set(key, JSON.stringify(user));
 }
 
 describe('Sign-in', () => {
@@ -66,6 +79,17 @@ describe('Sign-in', () => {
         expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
     });
 
+    it('says that there have been too many attempts', async () => {
+        const {address, agent} = await createWorkspace();
+        // The Auth emulator limits no attempts, so this server gives the documented refusal in its place.
+        const {url} = await startJsonServer({error: {code: 400, message: 'TOO_MANY_ATTEMPTS_TRY_LATER'}}, 400);
+        (await createDevice({}, {...PORTS, auth: Number(new URL(url).port)})).launchApp();
+
+        await submitSignIn({address, email: agent.email});
+
+        expect(await screen.findByText(/^Too many attempts/)).toBeOnTheScreen();
+    });
+
     it('sends a password reset email', async () => {
         const {credentials} = await launchSignIn();
         await typeIntoField('Workspace address', credentials.address);
@@ -98,8 +122,7 @@ describe('a session', () => {
 
         const device = await launchSignedIn(workspace, workspace.agent);
 
-        const secureValue = [...secureStore.valuesByKey.values()].find((value) => value.includes(workspace.agent.id));
-        const {refreshToken} = JSON.parse(secureValue).stsTokenManager;
+        const {refreshToken} = findSecureEntry(workspace.agent).user.stsTokenManager;
         expect([...device.services.keyValueStore.values.values()].join()).not.toContain(refreshToken);
     });
 
@@ -111,6 +134,32 @@ describe('a session', () => {
         await device.restartApp();
 
         expect(await screen.findByRole('tab', {name: 'Inbox'})).toBeOnTheScreen();
+    });
+
+    it('stays signed in, with the stored list, when the token refresh fails on a network error', async () => {
+        const workspace = await createWorkspace();
+        await createConversation(workspace, {assignee_agent_id: workspace.agent.id});
+        const device = await launchSignedIn(workspace, workspace.agent);
+        await screen.findByText('Noura Al-Salem');
+        await device.killApp();
+        expireIdToken(workspace.agent);
+        device.proxy.blockService('auth');
+
+        device.launchApp();
+
+        await screen.findByText(/^You're offline/);
+        expect(screen.getByText('Noura Al-Salem')).toBeOnTheScreen();
+    });
+
+    it('returns to Sign-in when the app resumes after a revocation', async () => {
+        const workspace = await createWorkspace();
+        await launchSignedIn(workspace, workspace.agent);
+        await setAppState('background');
+        await revokeSession(workspace.agent);
+
+        await setAppState('active');
+
+        expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
     });
 
     it('returns to Sign-in with the email filled in when the agent is deactivated', async () => {
