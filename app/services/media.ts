@@ -27,7 +27,6 @@ export type QueuedFileStore = {
     getFile: (accountId: string, attachment: AttachmentMetadata) => LocalFile;
     /** Does nothing when no such file is saved. */
     deleteFile: (accountId: string, attachmentId: string) => Promise<void>;
-    /** Deletes the account's queued files and all cached media. */
     deleteAccountFiles: (accountId: string) => Promise<void>;
 };
 
@@ -82,6 +81,8 @@ export type MediaServices = {
     createVideoThumbnail: (videoUri: string) => Promise<string>;
     /** Resolves to the URI of a picture that was shown with this `cacheKey`, or null when it is not on the device. */
     getCachedImageUri: (cacheKey: string) => Promise<string | null>;
+    /** Deletes the cached pictures and downloads of every account. */
+    clearCache: () => Promise<void>;
     /** Offers the file to other apps, downloading it first when `uri` is remote. */
     shareFile: (attachment: AttachmentMetadata, uri: string) => Promise<void>;
 };

@@ -22,7 +22,7 @@ export type AccountSession = FirebaseConnection & {
     storage: DeviceStorage;
     callFunction: CallFunction;
     mediaStore: MediaStore;
-    /** Shows a toast, for a failure of work that no screen is waiting for. */
+    /** Shows a toast, for a failure of work that no screen is waiting for. Silent once the session has ended. */
     reportError: (error: unknown) => void;
 };
 

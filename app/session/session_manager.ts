@@ -43,16 +43,32 @@ export async function loadSessionManager(
         return storage.writeValue(STORAGE_NAME, SAVED_ACCOUNTS_FORMAT, savedAccounts).catch(onError);
     }
 
-    function getAccountsWith(account: SavedAccount): SavedAccount[] {
+    function saveAccount(account: SavedAccount, otherChanges: Partial<SessionState> = {}): Promise<void> {
         const {accounts} = store.getState();
-        return findAccount(account.id)
-            ? accounts.map((savedAccount) => (savedAccount.id === account.id ? account : savedAccount))
-            : [...accounts, account];
+        const previousAccount = findAccount(account.id);
+        if (previousAccount && previousAccount.agent.role !== account.agent.role) {
+            services.media.clearCache().catch(onError);
+        }
+        return updateState({
+            accounts: previousAccount
+                ? accounts.map((savedAccount) => (savedAccount === previousAccount ? account : savedAccount))
+                : [...accounts, account],
+            ...otherChanges,
+        });
+    }
+
+    function openSession(account: SavedAccount): AccountSession {
+        const session = openAccountSession(services, getConnection(account), account, (error) => {
+            // A request can fail after a switch, and its error must not show under another account.
+            if (store.getState().session === session) {
+                onError(error);
+            }
+        });
+        return session;
     }
 
     function activateAccount(account: SavedAccount): Promise<void> {
-        const session = openAccountSession(services, getConnection(account), account, onError);
-        return updateState({accounts: getAccountsWith(account), active_account_id: account.id, session});
+        return saveAccount(account, {active_account_id: account.id, session: openSession(account)});
     }
 
     async function signIn(credentials: Credentials): Promise<void> {
@@ -72,10 +88,7 @@ export async function loadSessionManager(
             return;
         }
         const {session} = store.getState();
-        await updateState({
-            accounts: getAccountsWith({...account, is_expired: true}),
-            session: session?.accountId === id ? null : session,
-        });
+        await saveAccount({...account, is_expired: true}, {session: session?.accountId === id ? null : session});
         await signOut(getConnection(account).auth);
     }
 
@@ -87,7 +100,11 @@ export async function loadSessionManager(
         }
         assertOnline(services);
         try {
-            await activateAccount({...account, ...(await verifySavedSession(getConnection(account), account))});
+            const documents = await verifySavedSession(getConnection(account), account);
+            // Another switch or a new sign-in can activate the account during the verification.
+            if (store.getState().session?.accountId !== accountId) {
+                await activateAccount({...account, ...documents});
+            }
         } catch (error) {
             if (REJECTED_SESSION_CODES.includes(getErrorCode(error))) {
                 await expireAccount(account);
@@ -110,19 +127,20 @@ export async function loadSessionManager(
             signOut(getConnection(account).auth),
             accountStorage.destroy(),
             services.media.queuedFiles.deleteAccountFiles(account.id),
+            services.media.clearCache(),
         ]);
     }
 
     async function updateAccount(accountId: string, documents: Partial<Pick<SavedAccount, 'agent' | 'workspace'>>) {
         const account = findAccount(accountId);
         if (account) {
-            await updateState({accounts: getAccountsWith({...account, ...documents})});
+            await saveAccount({...account, ...documents});
         }
     }
 
     const activeAccount = findAccount(store.getState().active_account_id);
     if (activeAccount && !activeAccount.is_expired) {
-        store.setState({session: openAccountSession(services, getConnection(activeAccount), activeAccount, onError)});
+        store.setState({session: openSession(activeAccount)});
     }
 
     return {store, getConnection, signIn, switchAccount, expireAccount, removeAccount, updateAccount};

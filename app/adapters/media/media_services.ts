@@ -4,6 +4,7 @@ import {getThumbnailAsync} from 'expo-video-thumbnails';
 import type {MediaServices} from '@services/media';
 
 import {createAudioPlayer} from './audio_player';
+import {createMediaCacheDirectory} from './cache_directory';
 import {pickFiles} from './pick_files';
 import {createPresignedMediaStore} from './presigned_media_store';
 import {putFile} from './put_file';
@@ -17,6 +18,11 @@ async function getCachedImageUri(cacheKey: string): Promise<string | null> {
     return path && `file://${path}`;
 }
 
+async function clearCache(): Promise<void> {
+    createMediaCacheDirectory().delete();
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
+
 export const mediaServices: MediaServices = {
     createMediaStore: (account) => createPresignedMediaStore(account, putFile),
     queuedFiles,
@@ -26,5 +32,6 @@ export const mediaServices: MediaServices = {
     VideoPlayer,
     createVideoThumbnail: async (videoUri) => (await getThumbnailAsync(videoUri, {quality: 0.7})).uri,
     getCachedImageUri,
+    clearCache,
     shareFile,
 };

@@ -1,11 +1,9 @@
 import {Directory, File, Paths} from 'expo-file-system';
-import {Image} from 'expo-image';
 
 import type {AttachmentMetadata} from '@domain/attachment';
 import {DomainError} from '@domain/errors';
 import type {QueuedFileStore} from '@services/media';
 
-import {createMediaCacheDirectory} from './cache_directory';
 import {getSafeFileName} from './file_name';
 
 function getAccountDirectory(accountId: string): Directory {
@@ -41,9 +39,5 @@ export const queuedFiles: QueuedFileStore = {
     deleteFile: async (accountId, attachmentId) =>
         deleteDirectory(new Directory(getAccountDirectory(accountId), attachmentId)),
 
-    async deleteAccountFiles(accountId) {
-        await deleteDirectory(getAccountDirectory(accountId));
-        await deleteDirectory(createMediaCacheDirectory());
-        await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
-    },
+    deleteAccountFiles: async (accountId) => deleteDirectory(getAccountDirectory(accountId)),
 };

@@ -184,6 +184,7 @@ describe('a demotion to restricted staff', () => {
         await pressButton(new RegExp(NOURA.name));
         await screen.findByText(NOURA.email);
         await waitFor(() => expect(getStoredText(device)).toContain(NOURA.name));
+        jest.spyOn(device.services.media, 'clearCache');
         await updateDocument(workspace, 'agents', workspace.agent.id, {role: 'restricted'});
         await screen.findByText('Your role has no access to customers');
         return device;
@@ -201,5 +202,6 @@ describe('a demotion to restricted staff', () => {
         await device.killApp();
 
         expect(getStoredText(device)).not.toContain('Noura');
+        expect(device.services.media.clearCache).toHaveBeenCalled();
     });
 });

@@ -145,6 +145,7 @@ describe('sign-out', () => {
     it.each([false, true])('leaves nothing of the account on the device (airplane mode: %s)', async (isOffline) => {
         const {agent, device} = await launchAs();
         await typeDraft('One moment');
+        const clearMediaCache = jest.spyOn(device.services.media, 'clearCache');
         device.setAirplaneMode(isOffline);
 
         await signOut();
@@ -153,6 +154,7 @@ describe('sign-out', () => {
             const storedEntries = [...device.services.keyValueStore.values, ...secureStore.valuesByKey];
             expect(storedEntries.filter((entry) => entry.join().includes(agent.id))).toEqual([]);
         });
+        expect(clearMediaCache).toHaveBeenCalled();
     });
 
     it('warns of a message that is still unsent', async () => {

@@ -40,6 +40,7 @@ export function createFakeMediaServices(): FakeMediaServices {
         VideoPlayer: FakeVideoPlayer,
         createVideoThumbnail: (videoUri) => Promise.resolve(videoUri),
         getCachedImageUri: () => Promise.resolve(null),
+        clearCache: () => Promise.resolve(),
         shareFile(attachment, uri) {
             services.sharedFiles.push({attachment, uri});
             return Promise.resolve();

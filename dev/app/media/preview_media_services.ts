@@ -50,6 +50,7 @@ export function createPreviewMediaServices(): MediaServices {
         VideoPlayer,
         createVideoThumbnail,
         getCachedImageUri: () => Promise.resolve(null),
+        clearCache: () => Promise.resolve(),
         shareFile(attachment, uri) {
             window.open(uri, '_blank', 'noopener');
             return Promise.resolve();
