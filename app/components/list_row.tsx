@@ -17,10 +17,10 @@ type Props = {
     trailing?: ReactNode;
     accessibilityLabel?: string;
     onPress: () => void;
-    onLongPress?: () => void;
 };
 
-const DIVIDER_INSET = 68;
+/** Starts a divider under a row's text. */
+export const LIST_ROW_DIVIDER_INSET = 68;
 
 const styles = StyleSheet.create({
     row: {
@@ -36,19 +36,13 @@ const styles = StyleSheet.create({
 });
 
 export function ListRowDivider() {
-    return <Divider inset={DIVIDER_INSET} />;
+    return <Divider inset={LIST_ROW_DIVIDER_INSET} />;
 }
 
 /** A two-line row: a member, a customer, a call, a search result. */
-export function ListRow({leading, title, subtitle, time, trailing, accessibilityLabel, onPress, onLongPress}: Props) {
+export function ListRow({leading, title, subtitle, time, trailing, accessibilityLabel, onPress}: Props) {
     return (
-        <Touchable
-            feedback='highlight'
-            aria-label={accessibilityLabel}
-            onPress={onPress}
-            onLongPress={onLongPress}
-            style={styles.row}
-        >
+        <Touchable feedback='highlight' aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
             {leading}
             <View style={styles.texts}>
                 {typeof title === 'string' ? (

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 
 import {usePlaceCall} from '@actions/use_place_call';
+import {NO_SCROLL_ANCHORING} from '@components/scroll_anchoring';
 import {SectionTitle} from '@components/section_title';
 import type {CallLog} from '@domain/call_log';
 import {formatDay} from '@i18n/format_time';
@@ -13,9 +14,6 @@ import {CallLogRow} from './call_log_row';
 import {buildHistoryRows} from './history_rows';
 
 type Props = {callLogs: CallLog[]; onEndReached: () => void};
-
-// By default FlashList holds its position, which would leave a new call above the visible rows.
-const SCROLL_ANCHORING = {disabled: true};
 
 function DayTitle({time}: {time: number}) {
     return <SectionTitle title={formatDay(time, useCurrentTime(), useLocale())} />;
@@ -34,7 +32,7 @@ export function CallHistory({callLogs, onEndReached}: Props) {
             data={rows}
             keyExtractor={(row) => row.key}
             getItemType={(row) => row.type}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             onEndReached={onEndReached}
             renderItem={({item: row}) =>
                 row.type === 'day' ? (

@@ -1,7 +1,6 @@
 import {memo} from 'react';
-import {View} from 'react-native';
 
-import {Icon} from '@components/icon';
+import {IconCircle} from '@components/icon_circle';
 import {ListRow, ListRowDivider} from '@components/list_row';
 import {Text} from '@components/text';
 import type {CallLog} from '@domain/call_log';
@@ -10,26 +9,12 @@ import {formatClockTime, formatDuration} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 import type {CallParty} from '@queries/call_parties';
 import {formatCallNumber} from '@screens/shared/phone/format_call_number';
-import {createStylesHook} from '@theme/theme_context';
 
 type Props = {callLog: CallLog; party: CallParty | undefined; onRedial: (number: string) => void};
 
 const DIRECTION_ICONS = {in: 'phone-incoming-outline', out: 'phone-outgoing-outline'} as const;
 
-const useStyles = createStylesHook(({colors}) => ({
-    circle: {
-        width: 40,
-        height: 40,
-        borderRadius: 20,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors.fill,
-    },
-    missedCircle: {backgroundColor: colors.errorTint},
-}));
-
 export const CallLogRow = memo(function CallLogRow({callLog, party, onRedial}: Props) {
-    const styles = useStyles();
     const locale = useLocale();
     const {direction, number, outcome} = callLog;
     const isMissed = outcome === 'missed';
@@ -44,13 +29,10 @@ export const CallLogRow = memo(function CallLogRow({callLog, party, onRedial}: P
         <>
             <ListRow
                 leading={
-                    <View style={[styles.circle, isMissed && styles.missedCircle]}>
-                        <Icon
-                            name={isMissed ? 'phone-missed-outline' : DIRECTION_ICONS[direction]}
-                            size={20}
-                            color={isMissed ? 'error' : 'text'}
-                        />
-                    </View>
+                    <IconCircle
+                        icon={isMissed ? 'phone-missed-outline' : DIRECTION_ICONS[direction]}
+                        isError={isMissed}
+                    />
                 }
                 title={title}
                 subtitle={

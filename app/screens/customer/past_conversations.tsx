@@ -1,7 +1,7 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {Icon} from '@components/icon';
-import {ListRow} from '@components/list_row';
+import {IconCircle} from '@components/icon_circle';
+import {LIST_ROW_DIVIDER_INSET, ListRow} from '@components/list_row';
 import {CHANNEL_ICONS} from '@components/model_icons';
 import {Card} from '@components/row_group';
 import {SectionTitle} from '@components/section_title';
@@ -14,28 +14,16 @@ import {formatRowTime} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 import type {LiveData} from '@queries/live/use_live_data';
 import {GUTTER, RADII} from '@theme/dimensions';
-import {createStylesHook} from '@theme/theme_context';
 import {useCurrentTime} from '@utils/use_current_time';
 
 type Props = {conversationsState: LiveData<Conversation[]>; onOpenConversation: (conversationId: string) => void};
 
-const DIVIDER_INSET = 68;
-
-const useStyles = createStylesHook(({colors}) => ({
-    channel: {
-        width: 40,
-        height: 40,
-        borderRadius: 20,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors.fill,
-    },
+const styles = StyleSheet.create({
     skeleton: {height: 64, marginHorizontal: GUTTER},
     emptyText: {padding: GUTTER},
-}));
+});
 
 function ConversationRow({conversation, onPress}: {conversation: Conversation; onPress: () => void}) {
-    const styles = useStyles();
     const locale = useLocale();
     const {translate} = locale;
     const {channel, status, last_message: lastMessage} = conversation;
@@ -46,11 +34,7 @@ function ConversationRow({conversation, onPress}: {conversation: Conversation; o
         lastMessage?.kind === 'note' ? joinDetails([translate('thread.private'), preview], locale) : preview;
     return (
         <ListRow
-            leading={
-                <View style={styles.channel}>
-                    <Icon name={CHANNEL_ICONS[channel]} size={20} color='text' />
-                </View>
-            }
+            leading={<IconCircle icon={CHANNEL_ICONS[channel]} />}
             title={title}
             subtitle={snippet}
             time={time}
@@ -61,7 +45,6 @@ function ConversationRow({conversation, onPress}: {conversation: Conversation; o
 }
 
 function ConversationsCard({conversationsState: {data: conversations, isOffline}, onOpenConversation}: Props) {
-    const styles = useStyles();
     const {translate} = useLocale();
     if (!conversations && !isOffline) {
         return (
@@ -82,7 +65,7 @@ function ConversationsCard({conversationsState: {data: conversations, isOffline}
         );
     }
     return (
-        <Card dividerInset={DIVIDER_INSET}>
+        <Card dividerInset={LIST_ROW_DIVIDER_INSET}>
             {conversations.map((conversation) => (
                 <ConversationRow
                     key={conversation.id}

@@ -6,6 +6,7 @@ import {InlineError} from '@components/inline_error';
 import {Text} from '@components/text';
 import {useLocale} from '@i18n/locale_context';
 import {useWorkspaceList} from '@queries/workspace_lists';
+import {sortByName} from '@utils/sort_by_name';
 
 type Props = {selectedIds: string[]; error: string | undefined; onChange: (labelIds: string[]) => void};
 
@@ -13,7 +14,7 @@ const styles = StyleSheet.create({field: {gap: 8}, chips: {flexDirection: 'row',
 
 export function LabelField({selectedIds, error, onChange}: Props) {
     const {translate} = useLocale();
-    const labels = [...useWorkspaceList('labels')].sort((first, second) => first.title.localeCompare(second.title));
+    const labels = sortByName(useWorkspaceList('labels'), ({title}) => title);
     if (labels.length === 0) {
         return null;
     }

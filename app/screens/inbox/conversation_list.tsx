@@ -3,6 +3,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {RefreshControl} from 'react-native';
 
 import {useRefreshInbox} from '@actions/use_refresh_inbox';
+import {NO_SCROLL_ANCHORING} from '@components/scroll_anchoring';
 import type {Conversation} from '@domain/conversation';
 import type {InboxList} from '@queries/inbox/use_inbox_lists';
 import {useCurrentAgent} from '@session/session_context';
@@ -18,9 +19,6 @@ type Props = {
     isStatusShown: boolean;
     onRowAction: (action: RowAction, conversation: Conversation) => void;
 };
-
-// The list would otherwise hide a new first row above the viewport, and scroll after a row that moves to the top.
-const VISIBLE_CONTENT_POSITION = {disabled: true};
 
 function getConversationId({id}: Conversation): string {
     return id;
@@ -77,7 +75,7 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
             data={list.conversations}
             keyExtractor={getConversationId}
             renderItem={renderRow}
-            maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             ListFooterComponent={<ListFooter list={list} />}
             onEndReached={() => setEndReachedAtRowCount(rowCount)}
             onEndReachedThreshold={2}

@@ -2,6 +2,7 @@ import type {Agent} from '@domain/agent';
 import {getMemberChatId, type MemberChat} from '@domain/member_chat';
 import {matchesSearchQuery} from '@domain/search_text';
 import type {Team} from '@domain/workspace';
+import {sortByName} from '@utils/sort_by_name';
 
 export type MemberEntry = {
     member: Agent;
@@ -16,8 +17,7 @@ type Sources = {agentId: string; agents: Agent[]; teams: Team[]; chats: MemberCh
 function compareEntries(first: MemberEntry, second: MemberEntry): number {
     return (
         (second.lastMessage?.created_at ?? 0) - (first.lastMessage?.created_at ?? 0) ||
-        Number(first.member.availability === 'offline') - Number(second.member.availability === 'offline') ||
-        first.member.name.localeCompare(second.member.name)
+        Number(first.member.availability === 'offline') - Number(second.member.availability === 'offline')
     );
 }
 
@@ -30,7 +30,7 @@ export function buildMemberEntries({agentId, agents, teams, chats}: Sources): Me
             teamNamesByMemberId.set(memberId, teamNamesByMemberId.get(memberId) ?? team.name);
         }
     }
-    return agents
+    return sortByName(agents, ({name}) => name)
         .filter((member) => member.is_active && member.id !== agentId)
         .map((member) => {
             const chatId = getMemberChatId(agentId, member.id);

@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import {useSwitchAccount} from '@actions/use_switch_account';
 import {ConfirmSheet} from '@components/confirm_sheet';
+import {LIST_ROW_DIVIDER_INSET} from '@components/list_row';
 import {RowGroup} from '@components/row_group';
 import {useShowError} from '@components/toast/toast_store';
 import {useLocale} from '@i18n/locale_context';
@@ -17,8 +18,6 @@ type Props = {
     /** Called in place of a switch, for an account whose session has ended. */
     onSignInAgain: (account: SavedAccount) => void;
 };
-
-const DIVIDER_INSET = 68;
 
 /** Pressing an account switches to it. */
 export function AccountList({accounts, activeAccountId, onSignInAgain}: Props) {
@@ -51,7 +50,7 @@ export function AccountList({accounts, activeAccountId, onSignInAgain}: Props) {
 
     return (
         <>
-            <RowGroup dividerInset={DIVIDER_INSET}>
+            <RowGroup dividerInset={LIST_ROW_DIVIDER_INSET}>
                 {accounts.map((account) => (
                     <AccountRow
                         key={account.id}

@@ -1,13 +1,11 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 
+import {NO_SCROLL_ANCHORING} from '@components/scroll_anchoring';
 import type {Paging} from '@queries/paging';
 
 import {PagingFooter} from './paging_footer';
 
 type Props<Item> = FlashListProps<Item> & {paging?: Paging};
-
-// With FlashList's default, a row that is inserted first would land above the visible area.
-const CONTENT_POSITION_OPTIONS = {disabled: true};
 
 /** A list under a search field: a row opens on the first tap while the keyboard is up, and dragging closes it. */
 export function SearchableList<Item>({paging, ...listProps}: Props<Item>) {
@@ -15,7 +13,7 @@ export function SearchableList<Item>({paging, ...listProps}: Props<Item>) {
         <FlashList
             keyboardDismissMode='on-drag'
             keyboardShouldPersistTaps='handled'
-            maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             ListFooterComponent={paging ? <PagingFooter {...paging} /> : null}
             onEndReached={paging?.hasMore ? paging.loadMore : undefined}
             onEndReachedThreshold={1}
