@@ -84,10 +84,10 @@ it.each([
 it('runs once for one client_id', async () => {
     const conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
     const request = await createMacroRequest(conversation, [GREETING]);
-    const run = () => invokeAs(context, context.agent, runMacro, request);
+    const requestMacro = () => invokeAs(context, context.agent, runMacro, request);
 
-    await Promise.all([run(), run()]);
-    await run();
+    await Promise.all([requestMacro(), requestMacro()]);
+    await requestMacro();
 
     expect(await getMessages(context, conversation.id)).toHaveLength(1);
 });

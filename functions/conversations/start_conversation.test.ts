@@ -107,9 +107,9 @@ it('refuses a contact who has no phone number', async () => {
 
 it('sends once for one client_id', async () => {
     const request = await createStartRequest((await createContactWithPhone('+966500000001')).id);
-    const start = () => invokeAs(context, context.agent, startConversation, request);
+    const requestStart = () => invokeAs(context, context.agent, startConversation, request);
 
-    const [first, second] = await Promise.all([start(), start()]);
+    const [first, second] = await Promise.all([requestStart(), requestStart()]);
 
     expect(second).toEqual(first);
     expect(await getMessages(context, first.conversation_id)).toMatchObject([{sender_type: 'system'}, {kind: 'reply'}]);

@@ -16,7 +16,7 @@ beforeEach(async () => {
     context = await createServerContext({getCurrentTime: () => NOW});
 });
 
-function sendBetween(sender, recipient, overrides = {}) {
+function sendToMember(sender, recipient, overrides = {}) {
     const request = {client_id: randomUUID(), to_id: recipient.id, body: 'Lunch at one?', ...overrides};
     return invokeAs(context, sender, sendMemberMessage, request);
 }
@@ -24,7 +24,7 @@ function sendBetween(sender, recipient, overrides = {}) {
 it.each(['agent', 'restricted'])('stores the message of a %s sender under its client_id', async (senderName) => {
     const {[senderName]: sender, colleague} = context;
 
-    const response = await sendBetween(sender, colleague, {client_id: 'first'});
+    const response = await sendToMember(sender, colleague, {client_id: 'first'});
 
     expect(response).toEqual({sequence: 1});
     expect(await getDocuments(context, 'memberMessages')).toEqual([
@@ -43,10 +43,10 @@ it.each(['agent', 'restricted'])('stores the message of a %s sender under its cl
 
 it('keeps one chat with the last message and the count that each member received', async () => {
     const {agent, colleague} = context;
-    await sendBetween(agent, colleague);
-    await sendBetween(agent, colleague);
+    await sendToMember(agent, colleague);
+    await sendToMember(agent, colleague);
 
-    await sendBetween(colleague, agent, {body: 'Yes'});
+    await sendToMember(colleague, agent, {body: 'Yes'});
 
     expect(await getDocuments(context, 'memberChats')).toMatchObject([
         {
@@ -61,10 +61,10 @@ it('numbers simultaneous messages from both members consecutively', async () => 
     const {agent, colleague} = context;
 
     const responses = await Promise.all([
-        sendBetween(agent, colleague),
-        sendBetween(colleague, agent),
-        sendBetween(agent, colleague),
-        sendBetween(colleague, agent),
+        sendToMember(agent, colleague),
+        sendToMember(colleague, agent),
+        sendToMember(agent, colleague),
+        sendToMember(colleague, agent),
     ]);
 
     expect(responses.map(({sequence}) => sequence).sort()).toEqual([1, 2, 3, 4]);
@@ -73,7 +73,7 @@ it('numbers simultaneous messages from both members consecutively', async () => 
 it('counts a client_id once when it is sent several times', async () => {
     const {agent, colleague} = context;
 
-    const responses = await Promise.all([1, 2].map(() => sendBetween(agent, colleague, {client_id: 'repeated'})));
+    const responses = await Promise.all([1, 2].map(() => sendToMember(agent, colleague, {client_id: 'repeated'})));
 
     expect(responses).toEqual([{sequence: 1}, {sequence: 1}]);
     expect(await getDocuments(context, 'memberChats')).toMatchObject([{received_counts: {[colleague.id]: 1}}]);
@@ -81,17 +81,17 @@ it('counts a client_id once when it is sent several times', async () => {
 
 it('confirms a repeat even after the recipient has been deactivated', async () => {
     const {agent, colleague} = context;
-    await sendBetween(agent, colleague, {client_id: 'repeated'});
+    await sendToMember(agent, colleague, {client_id: 'repeated'});
     await updateDocument(context, 'agents', colleague.id, {is_active: false});
 
-    expect(await sendBetween(agent, colleague, {client_id: 'repeated'})).toEqual({sequence: 1});
+    expect(await sendToMember(agent, colleague, {client_id: 'repeated'})).toEqual({sequence: 1});
 });
 
 it("refuses another agent's client_id", async () => {
     const {agent, colleague, supervisor} = context;
-    await sendBetween(agent, colleague, {client_id: 'taken'});
+    await sendToMember(agent, colleague, {client_id: 'taken'});
 
-    await expect(sendBetween(supervisor, colleague, {client_id: 'taken'})).rejects.toMatchObject({
+    await expect(sendToMember(supervisor, colleague, {client_id: 'taken'})).rejects.toMatchObject({
         code: 'invalid_request',
     });
 });
@@ -100,7 +100,7 @@ it('refuses a client_id that was cancelled', async () => {
     const {agent, colleague} = context;
     await invokeAs(context, agent, cancelMessage, {conversation_id: null, client_id: 'cancelled'});
 
-    await expect(sendBetween(agent, colleague, {client_id: 'cancelled'})).rejects.toMatchObject({
+    await expect(sendToMember(agent, colleague, {client_id: 'cancelled'})).rejects.toMatchObject({
         code: 'message_cancelled',
     });
 });
@@ -108,11 +108,11 @@ it('refuses a client_id that was cancelled', async () => {
 it('refuses a deactivated recipient', async () => {
     await updateDocument(context, 'agents', context.colleague.id, {is_active: false});
 
-    await expect(sendBetween(context.agent, context.colleague)).rejects.toMatchObject({code: 'member_unavailable'});
+    await expect(sendToMember(context.agent, context.colleague)).rejects.toMatchObject({code: 'member_unavailable'});
 });
 
 it('refuses the sender as recipient', async () => {
-    await expect(sendBetween(context.agent, context.agent)).rejects.toMatchObject({code: 'member_unavailable'});
+    await expect(sendToMember(context.agent, context.agent)).rejects.toMatchObject({code: 'member_unavailable'});
 });
 
 it.each([
@@ -122,7 +122,7 @@ it.each([
     ['a body over the limit', 'message_too_long', {body: 'a'.repeat(MAX_MESSAGE_CHARACTERS + 1)}],
     ['a body that is not text', 'invalid_request', {body: 5}],
 ])('refuses %s with %s and stores nothing', async (description, code, overrides) => {
-    await expect(sendBetween(context.agent, context.colleague, overrides)).rejects.toMatchObject({code});
+    await expect(sendToMember(context.agent, context.colleague, overrides)).rejects.toMatchObject({code});
 
     expect(await getDocuments(context, 'memberMessages')).toEqual([]);
 });

@@ -98,10 +98,10 @@ describe('an existing conversation', () => {
     });
 
     it('stores a message once, however often it is reported', async () => {
-        const report = () => reportMessage(context, conversation, {external_id: 'wamid.1'});
+        const reportSameMessage = () => reportMessage(context, conversation, {external_id: 'wamid.1'});
 
-        await Promise.all([report(), report()]);
-        await report();
+        await Promise.all([reportSameMessage(), reportSameMessage()]);
+        await reportSameMessage();
 
         expect(await getMessages(context, conversation.id)).toHaveLength(1);
         expect(await getConversation(context, conversation)).toMatchObject({unread_count: 1});

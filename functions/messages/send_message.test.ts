@@ -122,9 +122,9 @@ describe('a note', () => {
 describe('a repeated client_id', () => {
     it('stores one message and returns the same sequence', async () => {
         const request = buildSendRequest(conversation);
-        const send = () => invokeAs(context, context.agent, sendMessage, request);
+        const sendRequest = () => invokeAs(context, context.agent, sendMessage, request);
 
-        const responses = [...(await Promise.all([send(), send()])), await send()];
+        const responses = [...(await Promise.all([sendRequest(), sendRequest()])), await sendRequest()];
 
         expect(responses).toEqual([{sequence: 1}, {sequence: 1}, {sequence: 1}]);
         expect(await getMessages(context, conversation.id)).toHaveLength(1);

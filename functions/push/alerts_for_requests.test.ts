@@ -32,7 +32,7 @@ async function collectAlerts(conversationId) {
     return (await getDocuments(context, 'alerts')).map(({agent_id: agentId, kind}) => [agentId, kind]);
 }
 
-async function receiveInto(overrides) {
+async function receiveCustomerMessage(overrides) {
     const conversation = await createConversation(context, {last_sequence: 5, ...overrides});
     const inbound = buildInboundMessage({external_customer_id: conversation.external_customer_id});
     return receiveMessage(context, await getDocument(context, 'channels', 'whatsapp'), inbound);
@@ -81,7 +81,7 @@ it('does not alert an agent whose first reply assigns the conversation to them',
 it('alerts once when a customer reopens a conversation that moves from an offline agent to a team member', async () => {
     await updateDocument(context, 'agents', context.colleague.id, {availability: 'offline'});
 
-    const id = await receiveInto({
+    const id = await receiveCustomerMessage({
         status: 'resolved',
         assignee_agent_id: context.colleague.id,
         assignee_team_id: context.team.id,
@@ -93,7 +93,7 @@ it('alerts once when a customer reopens a conversation that moves from an offlin
 it('alerts those who switched unassigned on when a customer reopens an unassigned conversation', async () => {
     await setNotificationPrefs(context, context.colleague, {unassigned: true});
 
-    const id = await receiveInto({status: 'resolved'});
+    const id = await receiveCustomerMessage({status: 'resolved'});
 
     expect(await collectAlerts(id)).toEqual([[context.colleague.id, 'unassigned']]);
 });

@@ -10,7 +10,7 @@ beforeEach(async () => {
     context = await createServerContext();
 });
 
-function search(query, {cursor = null, caller = context.agent} = {}) {
+function requestSearch(query, {cursor = null, caller = context.agent} = {}) {
     return invokeAs(context, caller, searchContacts, {query, cursor});
 }
 
@@ -38,14 +38,14 @@ describe('searchContacts', () => {
             {name: 'Sara', phone: '+966551234567', email: 'sara@najd.example'},
         ]);
 
-        expect(await search(query)).toEqual({items: [contact], cursor: null});
+        expect(await requestSearch(query)).toEqual({items: [contact], cursor: null});
     });
 
     it('returns pages in name order', async () => {
         const contacts = await indexNumberedContacts(SEARCH_PAGE_SIZE + 3);
 
-        const firstPage = await search('noura');
-        const lastPage = await search('noura', {cursor: firstPage.cursor});
+        const firstPage = await requestSearch('noura');
+        const lastPage = await requestSearch('noura', {cursor: firstPage.cursor});
 
         expect(firstPage.items).toEqual(contacts.slice(0, SEARCH_PAGE_SIZE));
         expect(lastPage).toEqual({items: contacts.slice(SEARCH_PAGE_SIZE), cursor: null});
@@ -54,10 +54,12 @@ describe('searchContacts', () => {
     it('reads only the caller and one page when every contact matches', async () => {
         await indexNumberedContacts(3 * SEARCH_PAGE_SIZE);
 
-        expect(await countDocumentReads(() => search('noura'))).toBe(1 + SEARCH_PAGE_SIZE);
+        expect(await countDocumentReads(() => requestSearch('noura'))).toBe(1 + SEARCH_PAGE_SIZE);
     });
 
     it('refuses restricted staff', async () => {
-        await expect(search('noura', {caller: context.restricted})).rejects.toMatchObject({code: 'permission_denied'});
+        await expect(requestSearch('noura', {caller: context.restricted})).rejects.toMatchObject({
+            code: 'permission_denied',
+        });
     });
 });

@@ -16,12 +16,12 @@ beforeEach(async () => {
     conversation = await createConversation(context);
 });
 
-function search(query, {cursor = null, caller = context.agent} = {}) {
+function requestSearch(query, {cursor = null, caller = context.agent} = {}) {
     return invokeAs(context, caller, searchConversations, {query, cursor});
 }
 
 async function searchBodies(query, options) {
-    return (await search(query, options)).items.map(({message}) => message.body);
+    return (await requestSearch(query, options)).items.map(({message}) => message.body);
 }
 
 function assignToColleague() {
@@ -39,7 +39,7 @@ describe('matching', () => {
         await indexContacts(context, [{id: conversation.contact_id, name: 'Noura Al-Salem'}]);
         await indexMessageBodies(context, conversation, ['Hello Noura'], {id: 'greeting'});
 
-        expect(await search('noura')).toEqual({
+        expect(await requestSearch('noura')).toEqual({
             items: [
                 {conversation, message: null},
                 {
@@ -54,13 +54,13 @@ describe('matching', () => {
     it('finds a customer by phone number', async () => {
         await indexContacts(context, [{id: conversation.contact_id, phone: '+966500000001'}]);
 
-        expect((await search('٠٥٠٠٠٠٠٠٠١')).items).toEqual([{conversation, message: null}]);
+        expect((await requestSearch('٠٥٠٠٠٠٠٠٠١')).items).toEqual([{conversation, message: null}]);
     });
 
     it('does not find a customer by company, which a result row does not show', async () => {
         await indexContacts(context, [{id: conversation.contact_id, company: 'Najd Interiors'}]);
 
-        expect((await search('najd')).items).toEqual([]);
+        expect((await requestSearch('najd')).items).toEqual([]);
     });
 
     it('finds the last word of a message of the maximum length', async () => {
@@ -83,7 +83,7 @@ describe('matching', () => {
     });
 
     it('returns an empty page for a query with no letter or digit', async () => {
-        expect(await search('?!')).toEqual({items: [], cursor: null});
+        expect(await requestSearch('?!')).toEqual({items: [], cursor: null});
     });
 });
 
@@ -97,11 +97,13 @@ describe('access', () => {
         await indexMessageBodies(context, conversation, ['Hello Noura']);
         await assignToColleague();
 
-        expect((await search('noura', {caller: context[role]})).items).toHaveLength(expectedCount);
+        expect((await requestSearch('noura', {caller: context[role]})).items).toHaveLength(expectedCount);
     });
 
     it('refuses restricted staff', async () => {
-        await expect(search('noura', {caller: context.restricted})).rejects.toMatchObject({code: 'permission_denied'});
+        await expect(requestSearch('noura', {caller: context.restricted})).rejects.toMatchObject({
+            code: 'permission_denied',
+        });
     });
 
     it('returns nothing from another workspace', async () => {
@@ -117,7 +119,7 @@ describe('access', () => {
         await indexMessageBodies(context, conversation, Array(MAX_SEARCH_CANDIDATES).fill('refund'));
         await assignToColleague();
 
-        expect(await search('refund')).toEqual({items: [], cursor: expect.stringMatching(/^1:[\da-f]{64}$/)});
+        expect(await requestSearch('refund')).toEqual({items: [], cursor: expect.stringMatching(/^1:[\da-f]{64}$/)});
     });
 });
 
@@ -126,8 +128,8 @@ describe('paging', () => {
         await indexContacts(context, [{id: conversation.contact_id}]);
         await indexMessageBodies(context, conversation, Array(SEARCH_PAGE_SIZE + 10).fill('Noura'), {created_at: 1000});
 
-        const firstPage = await search('noura');
-        const lastPage = await search('noura', {cursor: firstPage.cursor});
+        const firstPage = await requestSearch('noura');
+        const lastPage = await requestSearch('noura', {cursor: firstPage.cursor});
 
         expect([firstPage.items.length, lastPage.items.length, lastPage.cursor]).toEqual([SEARCH_PAGE_SIZE, 11, null]);
         expect(new Set([...firstPage.items, ...lastPage.items].map(({message}) => message?.id)).size).toBe(61);
@@ -139,20 +141,20 @@ describe('paging', () => {
             ...Array(MAX_SEARCH_CANDIDATES).fill('refund'),
         ]);
 
-        const {cursor} = await search('refund sofa');
+        const {cursor} = await requestSearch('refund sofa');
 
         expect(await searchBodies('refund sofa', {cursor})).toEqual(['refund sofa']);
     });
 
     it.each(['', 'page-2', '7:', '1:unknown', '1:a/b'])('refuses the cursor %j', async (cursor) => {
-        await expect(search('refund', {cursor})).rejects.toMatchObject({code: 'invalid_request'});
+        await expect(requestSearch('refund', {cursor})).rejects.toMatchObject({code: 'invalid_request'});
     });
 
     it.each([
         ['search_query_too_short', ' a\u200f '],
         ['search_query_too_long', 'a'.repeat(MAX_SEARCH_CHARACTERS + 1)],
     ])('refuses a query with %s', async (code, query) => {
-        await expect(search(query)).rejects.toMatchObject({code});
+        await expect(requestSearch(query)).rejects.toMatchObject({code});
     });
 });
 
@@ -160,13 +162,15 @@ describe('documents read', () => {
     it.each([10, 100])('are the matches and their conversation, among %i other messages', async (otherCount) => {
         await indexMessageBodies(context, conversation, ['refund', 'refund', ...Array(otherCount).fill('sofa')]);
 
-        expect(await countDocumentReads(() => search('refund'))).toBe(CALLER_READ_COUNT + 2 + 1);
+        expect(await countDocumentReads(() => requestSearch('refund'))).toBe(CALLER_READ_COUNT + 2 + 1);
     });
 
     it('stop at the candidate limit, across customers and messages', async () => {
         await indexContacts(context, Array(20).fill({name: 'Noura'}));
         await indexMessageBodies(context, conversation, Array(MAX_SEARCH_CANDIDATES).fill('Noura'));
 
-        expect(await countDocumentReads(() => search('noura sofa'))).toBe(CALLER_READ_COUNT + MAX_SEARCH_CANDIDATES);
+        expect(await countDocumentReads(() => requestSearch('noura sofa'))).toBe(
+            CALLER_READ_COUNT + MAX_SEARCH_CANDIDATES,
+        );
     });
 });
