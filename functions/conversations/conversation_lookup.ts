@@ -1,9 +1,7 @@
 import type {DocumentReference, DocumentSnapshot} from 'firebase-admin/firestore';
 
 import type {Agent} from '@domain/agent';
-import type {Channel} from '@domain/channel';
 import {getWorkspacePath} from '@domain/collections';
-import type {Contact} from '@domain/contact';
 import type {Conversation} from '@domain/conversation';
 import {DomainError} from '@domain/errors';
 import {canReadConversation} from '@domain/permissions';
@@ -61,36 +59,4 @@ export async function getCustomerConversationSnapshot(
     const alias = (await getCustomerAliasReference(database, channelId, externalCustomerId).get()).data();
     const derivedId = createHashId(channelId, externalCustomerId).slice(0, 32);
     return getConversationSnapshot(database, alias?.conversation_id ?? derivedId);
-}
-
-export function buildNewConversation(
-    channel: Channel,
-    contact: Contact,
-    fields: Pick<Conversation, 'id' | 'external_customer_id' | 'created_at'>,
-): Conversation {
-    return {
-        ...fields,
-        workspace_id: channel.workspace_id,
-        contact_id: contact.id,
-        contact_name: contact.name,
-        contact_phone: contact.phone,
-        channel: channel.type,
-        channel_id: channel.id,
-        status: 'open',
-        snoozed_until: null,
-        priority: 'none',
-        assignee_agent_id: null,
-        assignee_team_id: channel.default_team_id,
-        label_ids: [],
-        mentioned_agent_ids: [],
-        last_message_at: fields.created_at,
-        last_message: null,
-        last_sequence: 0,
-        last_inbound_at: null,
-        waiting_since: null,
-        waiting_sort_key: 0,
-        unread_count: 0,
-        has_failed_reply: false,
-        revision: 0,
-    };
 }

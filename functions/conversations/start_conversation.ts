@@ -14,8 +14,9 @@ import {claimClientId, getAcceptedSequence} from '../messages/client_id_claims';
 import {buildTemplateFields, getTemplate, templateSelectionSchema} from '../messages/template_reply';
 import {runOptimisticTransaction} from '../optimistic_transaction';
 import {applyChanges} from './apply_changes';
-import {buildNewConversation, getCustomerConversationSnapshot} from './conversation_lookup';
+import {getCustomerConversationSnapshot} from './conversation_lookup';
 import {beginUpdate, saveConversation} from './conversation_update';
+import {buildNewConversation} from './new_conversation';
 
 /** False for a conversation with a number that the contact no longer has, which may be another person's. */
 function isAddressedTo(contact: Contact, {external_customer_id: customerId}: Conversation): boolean {

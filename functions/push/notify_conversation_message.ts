@@ -5,6 +5,8 @@ import {getDefaultNotificationPrefs, type AlertKind} from '@domain/notification'
 import {canReadConversation} from '@domain/permissions';
 
 import {getCollection, getMessagesCollection} from '../collections';
+import {getConversationSnapshot} from '../conversations/conversation_lookup';
+import {getDocumentsById} from '../get_documents_by_id';
 import type {WorkspaceContext} from '../services';
 import {sendAlerts} from './send_alerts';
 
@@ -93,17 +95,10 @@ async function getRecipients(
     conversation: Conversation,
     {kind, agentIds}: Audience,
 ): Promise<Agent[]> {
-    const recipients = await Promise.all(
-        agentIds.map(async (agentId) => {
-            const [snapshot, isEnabled] = await Promise.all([
-                getCollection(context, 'agents').doc(agentId).get(),
-                isAlertEnabled(context, agentId, kind),
-            ]);
-            const agent = snapshot.data();
-            return agent && isEnabled && canReadConversation(agent, conversation) ? [agent] : [];
-        }),
-    );
-    return recipients.flat();
+    const agents = await getDocumentsById(context, 'agents', agentIds);
+    const readers = agents.filter((agent) => canReadConversation(agent, conversation));
+    const enabledFlags = await Promise.all(readers.map(({id}) => isAlertEnabled(context, id, kind)));
+    return readers.filter((_, index) => enabledFlags[index]);
 }
 
 /** Alerts whoever a created message concerns, judged by the conversation's current state. Safe to repeat. */
@@ -111,7 +106,7 @@ export async function notifyConversationMessage(context: WorkspaceContext, messa
     if (!canCauseAlert(message)) {
         return;
     }
-    const conversation = (await getCollection(context, 'conversations').doc(message.conversation_id).get()).data();
+    const conversation = (await getConversationSnapshot(context, message.conversation_id)).data();
     if (!conversation) {
         return;
     }
