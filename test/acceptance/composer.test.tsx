@@ -1,10 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 
-import {findComposerInput, launchComposer, openConversation, sendText} from '../app/composer_actions';
+import {findComposerInput, sendText} from '../app/composer_actions';
+import {launchConversation, openConversation} from '../app/conversation_actions';
 import {pressByRole} from '../app/user_actions';
 import {getChannelDeliveries} from '../factories/stand_in';
-import {createWorkspace} from '../factories/workspace';
 import {waitUntil} from '../wait_until';
 
 const LAST_REPLY = 'Anything else?';
@@ -21,8 +21,7 @@ async function getDeliveriesBeforeLastReply(workspace) {
 
 describe('notes', () => {
     it('check 4: a note shows as Private and the channel receives nothing', async () => {
-        const workspace = await createWorkspace();
-        await launchComposer(workspace);
+        const {workspace} = await launchConversation();
 
         await pressByRole('radio', 'Note');
         await sendText('Second order this month');
@@ -36,8 +35,7 @@ describe('notes', () => {
 
 describe('airplane mode', () => {
     async function sendReplyOffline() {
-        const workspace = await createWorkspace();
-        const {device, conversation} = await launchComposer(workspace);
+        const {workspace, device, conversation} = await launchConversation();
         act(() => device.setAirplaneMode(true));
         await sendText('A new one ships today');
         await screen.findByText('Waiting');
@@ -65,7 +63,7 @@ describe('airplane mode', () => {
 
 describe('keyboard', () => {
     async function openKeyboard() {
-        const {device} = await launchComposer(await createWorkspace());
+        const {device} = await launchConversation();
         fireEvent(await findComposerInput(), 'focus');
         device.keyboard.emitHeight(300);
         await waitFor(() => expect(getLayout()).toEqual({inset: 300, barHeight: 48}));

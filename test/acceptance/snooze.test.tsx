@@ -5,11 +5,11 @@ import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
 
 import {wakeConversation} from '@functions/conversations/wake_conversation';
 
-import {launchInConversation} from '../app/conversation_actions';
+import {launchConversation} from '../app/conversation_actions';
 import {pressButton, pressByRole, typeIntoField} from '../app/user_actions';
 
 it('check 5: a conversation snoozed for one minute is open after that minute', async () => {
-    const {workspace, conversation, getStoredConversation} = await launchInConversation();
+    const {workspace, conversation, getStoredConversation} = await launchConversation();
     await pressButton('Conversation actions');
     await pressByRole('radio', 'Snooze');
     await pressButton('Pick a date and time');

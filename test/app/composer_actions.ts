@@ -1,27 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createConversation, getMessages} from '../factories/workspace';
+import {getChannelDeliveries} from '../factories/stand_in';
+import {getMessages} from '../factories/workspace';
 import {waitUntil} from '../wait_until';
-import {launchSignedIn, pressButton, typeIntoField} from './user_actions';
+import {pressButton, typeIntoField} from './user_actions';
 
 export function findComposerInput() {
     return screen.findByLabelText('Message');
-}
-
-export async function openConversation(contactName) {
-    await pressButton(new RegExp(`^${contactName}`));
-    await screen.findByTestId('composer');
-}
-
-/** Signs in as `workspace.agent`, and opens a new conversation that is assigned to that agent. */
-export async function launchComposer(workspace, conversationOverrides = {}) {
-    const conversation = await createConversation(workspace, {
-        assignee_agent_id: workspace.agent.id,
-        ...conversationOverrides,
-    });
-    const device = await launchSignedIn(workspace, workspace.agent);
-    await openConversation(conversation.contact_name);
-    return {device, conversation};
 }
 
 /** Resolves once the composer has cleared. */
@@ -41,5 +26,14 @@ export function waitForMessages(workspace, conversation, messageCount) {
         const messages = await getMessages(workspace, conversation.id);
         expect(messages).toHaveLength(messageCount);
         return messages;
+    });
+}
+
+/** Resolves to the messages that the channels have received, once there are `deliveryCount` of them. */
+export function waitForDeliveries(workspace, deliveryCount) {
+    return waitUntil(async () => {
+        const deliveries = await getChannelDeliveries(workspace);
+        expect(deliveries).toHaveLength(deliveryCount);
+        return deliveries.map(({message}) => message);
     });
 }

@@ -1,18 +1,26 @@
 import {screen} from '@testing-library/react-native';
 
-import {createConversation, createWorkspace, getDocument} from '../factories/workspace';
+import {createThread} from '../factories/thread';
+import {createWorkspace, getDocument} from '../factories/workspace';
 import {launchSignedIn, pressButton} from './user_actions';
 
-/** Signs in as `workspace[memberKey]` and opens a new conversation of theirs from the Inbox. */
-export async function launchInConversation(memberKey = 'agent', conversationOverrides = {}) {
-    const workspace = await createWorkspace();
-    const member = workspace[memberKey];
-    const conversation = await createConversation(workspace, {assignee_agent_id: member.id, ...conversationOverrides});
-    const device = await launchSignedIn(workspace, member);
-    await pressButton(new RegExp(conversation.contact_name));
-    await screen.findByRole('button', {name: 'Conversation actions'});
-    const getStoredConversation = () => getDocument(workspace, 'conversations', conversation.id);
-    return {workspace, conversation, device, getStoredConversation};
+export async function openConversation(contactName) {
+    await pressButton(new RegExp(`^${contactName}`));
+    await screen.findByTestId('composer');
+}
+
+/**
+ * Signs in as `workspace[role]` and opens a new conversation of theirs from the Inbox. `messages` holds the overrides
+ * of each message, and `overrides` those of the conversation. Without `workspace`, it creates one.
+ */
+export async function launchConversation({role = 'agent', messages = [], overrides = {}, ...options} = {}) {
+    const workspace = options.workspace ?? (await createWorkspace());
+    const thread = await createThread(workspace, messages, {assignee_agent_id: workspace[role].id, ...overrides});
+    const device = await launchSignedIn(workspace, workspace[role]);
+    await openConversation(thread.conversation.contact_name);
+    await (messages.length > 0 ? screen.findByTestId('thread.list') : screen.findByText('No messages yet'));
+    const getStoredConversation = () => getDocument(workspace, 'conversations', thread.conversation.id);
+    return {...thread, workspace, device, getStoredConversation};
 }
 
 export async function openMenuPage(name) {

@@ -35,19 +35,26 @@ export async function startEmulatorProxy(targetPorts = PORTS) {
         sockets.forEach((socket) => socket.localPort === ports[name] && socket.destroy());
     }
 
-    const servers = [];
+    const servers = {};
     const ports = {};
     for (const name of ['auth', 'firestore', 'functions']) {
         const server = createServer((socket) => forwardSocket(socket, targetPorts[name])).listen(0, LOOPBACK_HOST);
         await once(server, 'listening');
-        servers.push(server);
+        servers[name] = server;
         ports[name] = server.address().port;
+    }
+
+    /** Leaves Firestore waiting on a connection that never answers and raises no error. New connections work. */
+    async function stallListeners() {
+        setMode('stalled');
+        await once(servers.firestore, 'connection');
+        mode = 'open';
     }
 
     function stopProxy() {
         setMode('cut');
-        servers.forEach((server) => server.close());
+        Object.values(servers).forEach((server) => server.close());
     }
 
-    return {ports, getMode: () => mode, setMode, blockService, stopProxy};
+    return {ports, getMode: () => mode, setMode, blockService, stallListeners, stopProxy};
 }

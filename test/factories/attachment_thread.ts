@@ -5,7 +5,8 @@ import {buildAttachment} from './documents';
 import {createThread} from './thread';
 import {createWorkspace} from './workspace';
 
-async function storeCustomerFile({workspaceId}, {metadata, bytes}) {
+/** Puts the file in the media store, and resolves to the overrides of the customer's message that holds it. */
+export async function storeCustomerFile({workspaceId}, {metadata, bytes}) {
     const fields = buildAttachment({size_bytes: bytes?.length ?? 0, state: 'stored', ...metadata});
     const attachment = {...fields, storage_key: getStorageKey(workspaceId, 'whatsapp', fields.id)};
     if (bytes) {

@@ -23,7 +23,7 @@ export async function appendMessages(workspace, {id}, overridesList) {
     }
     batch.update(getCollection(workspace, 'conversations').doc(id), {
         last_sequence: lastSequence + messages.length,
-        last_message: messages.length > 0 ? buildMessagePreview(messages.at(-1)) : null,
+        last_message: buildMessagePreview(messages.at(-1)),
         revision: revision + 1,
     });
     await batch.commit();
@@ -36,5 +36,6 @@ export async function createThread(workspace, overridesList, conversationOverrid
         assignee_agent_id: workspace.agent.id,
         ...conversationOverrides,
     });
-    return {conversation, messages: await appendMessages(workspace, conversation, overridesList)};
+    const messages = overridesList.length > 0 ? await appendMessages(workspace, conversation, overridesList) : [];
+    return {conversation, messages};
 }

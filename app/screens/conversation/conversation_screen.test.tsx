@@ -2,7 +2,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {setStringAsync} from 'expo-clipboard';
 
 import {getCollection} from '@functions/collections';
-import {launchInConversation} from '@test/app/conversation_actions';
+import {launchConversation} from '@test/app/conversation_actions';
+import {chooseMessageAction} from '@test/app/thread_actions';
 import {openTab, pressButton, typeIntoField} from '@test/app/user_actions';
 import {updateDocument} from '@test/factories/workspace';
 
@@ -30,7 +31,7 @@ function assignToColleague({workspace, conversation}) {
 
 describe('viewers', () => {
     it('names a colleague who is typing', async () => {
-        const fixture = await launchInConversation();
+        const fixture = await launchConversation();
 
         await writeColleagueMarker(fixture, {is_typing: true});
 
@@ -38,7 +39,7 @@ describe('viewers', () => {
     });
 
     it("shows the number again when a colleague's marker expires", async () => {
-        const fixture = await launchInConversation('agent', {contact_phone: '+966500000001'});
+        const fixture = await launchConversation({overrides: {contact_phone: '+966500000001'}});
         await writeColleagueMarker(fixture, {});
         await screen.findByText('Huda is viewing');
 
@@ -48,7 +49,7 @@ describe('viewers', () => {
     });
 
     it('tells colleagues that the agent is typing', async () => {
-        const fixture = await launchInConversation();
+        const fixture = await launchConversation();
 
         await typeIntoField('Message', 'One moment');
 
@@ -56,7 +57,7 @@ describe('viewers', () => {
     });
 
     it('removes the marker when the screen loses focus', async () => {
-        const fixture = await launchInConversation();
+        const fixture = await launchConversation();
         await waitFor(async () => expect(await getOwnMarker(fixture)).toBeDefined());
 
         await openTab('Team');
@@ -65,9 +66,17 @@ describe('viewers', () => {
     });
 });
 
+it('copies the text of a message', async () => {
+    await launchConversation({messages: [{body: 'Order 48213'}]});
+
+    await chooseMessageAction('Order 48213', 'copy');
+
+    expect(setStringAsync).toHaveBeenLastCalledWith('Order 48213');
+});
+
 describe('states', () => {
     it('says offline that messages send later', async () => {
-        const {device} = await launchInConversation();
+        const {device} = await launchConversation();
 
         device.setAirplaneMode(true);
 
@@ -75,7 +84,7 @@ describe('states', () => {
     });
 
     it('lets the agent copy a draft after a colleague takes the conversation', async () => {
-        const fixture = await launchInConversation();
+        const fixture = await launchConversation();
         await typeIntoField('Message', 'It ships today');
         await assignToColleague(fixture);
         await screen.findByText(UNAVAILABLE);
@@ -86,7 +95,7 @@ describe('states', () => {
     });
 
     it('keeps a refused message until the agent discards it', async () => {
-        const fixture = await launchInConversation();
+        const fixture = await launchConversation();
         fixture.device.setAirplaneMode(true);
         await typeIntoField('Message', 'It ships today');
         await pressButton('Send');
@@ -102,7 +111,7 @@ describe('states', () => {
     });
 
     it('deletes the stored conversation and thread when access is lost', async () => {
-        const fixture = await launchInConversation();
+        const fixture = await launchConversation();
         const getStoredNames = async () =>
             (await fixture.device.services.keyValueStore.getAllKeys()).filter(
                 (key) => key.includes('/cache/') && key.includes(fixture.conversation.id),
@@ -115,7 +124,7 @@ describe('states', () => {
     });
 
     it('removes the customer from the screen when the role becomes restricted', async () => {
-        const {workspace} = await launchInConversation();
+        const {workspace} = await launchConversation();
 
         await updateDocument(workspace, 'agents', workspace.agent.id, {role: 'restricted'});
 

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {FIRST_PAGE_SIZE, MAX_INBOX_ROW_COUNT} from '@queries/inbox/inbox_paging';
+import {setAppState} from '@test/app/account_actions';
 import {expectRowNames, findRow, launchInbox} from '@test/app/inbox_rows';
 import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {sendCustomerMessage} from '@test/factories/stand_in';
@@ -190,15 +191,26 @@ describe('without a connection', () => {
         expect(await screen.findByRole('button', {name: /^Daniel, Waiting to send, On its way/})).toBeOnTheScreen();
     });
 
-    it('catches up with three changes that it missed, with no refresh', async () => {
+    it.each([
+        [
+            'the network returns',
+            ({setAirplaneMode}) => setAirplaneMode(true),
+            ({setAirplaneMode}) => setAirplaneMode(false),
+        ],
+        [
+            'the app resumes with a dead listener',
+            ({proxy}) => setAppState('background').then(proxy.stallListeners),
+            () => setAppState('active'),
+        ],
+    ])('catches up with three changes that it missed when %s', async (_title, disconnect, reconnect) => {
         const {workspace, conversations, device} = await launchInbox(buildTwoRows);
         await findRow('Noura');
-        device.setAirplaneMode(true);
+        await disconnect(device);
         await updateDocument(workspace, 'conversations', conversations[0].id, {status: 'resolved'});
         await updateDocument(workspace, 'conversations', conversations[1].id, {contact_name: 'Daniel Moreau'});
         await createConversations(workspace, [{contact_name: 'Mia', assignee_agent_id: workspace.agent.id}]);
 
-        device.setAirplaneMode(false);
+        await reconnect(device);
 
         await expectRowNames(['Mia', 'Daniel Moreau']);
     });
@@ -206,9 +218,8 @@ describe('without a connection', () => {
     it('replaces a stalled connection on pull to refresh', async () => {
         const {workspace, device} = await launchInbox(buildTwoRows);
         await findRow('Noura');
-        device.proxy.setMode('stalled');
+        await device.proxy.stallListeners();
         await createConversations(workspace, [{contact_name: 'Mia', assignee_agent_id: workspace.agent.id}]);
-        device.proxy.setMode('open');
 
         screen.UNSAFE_getByType(FlashList).props.refreshControl.props.onRefresh();
 

@@ -5,8 +5,10 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 import {LOCALES} from '@i18n/locale';
 import {expectRowNames, findRow, launchInbox} from '@test/app/inbox_rows';
 import {pressButton, pressByRole} from '@test/app/user_actions';
-import {getDocument} from '@test/factories/workspace';
+import {getDocument, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
+
+import {RowSheet} from './row_sheet';
 
 const FULL_SWIPE_DISTANCE = 300;
 
@@ -112,4 +114,14 @@ it('opens the menu of the conversation by a long press', async () => {
     fireEvent(await findRow('Noura'), 'longPress');
 
     expect(await screen.findByRole('heading', {name: 'Noura'})).toBeOnTheScreen();
+});
+
+it('removes the menu when a colleague takes the conversation', async () => {
+    const {workspace, conversation} = await launchWithRow();
+    fireEvent(await findRow('Noura'), 'longPress');
+    await screen.findByRole('heading', {name: 'Noura'});
+
+    await updateDocument(workspace, 'conversations', conversation.id, {assignee_agent_id: workspace.colleague.id});
+
+    await waitUntil(() => expect(screen.UNSAFE_queryByType(RowSheet)).toBeNull());
 });

@@ -1,6 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {findComposerInput, launchComposer, sendText, waitForMessages} from '@test/app/composer_actions';
+import {findComposerInput, sendText, waitForDeliveries, waitForMessages} from '@test/app/composer_actions';
+import {launchConversation} from '@test/app/conversation_actions';
+import {chooseMessageAction, findBubble} from '@test/app/thread_actions';
 import {pressButton, typeIntoField} from '@test/app/user_actions';
 import {createDocument, createWorkspace, updateDocument} from '@test/factories/workspace';
 
@@ -10,7 +12,7 @@ async function openTemplate() {
     const workspace = await createWorkspace();
     const body = 'Hello {{1}}, order {{2}} has shipped.';
     await createDocument(workspace, 'templates', {channel_id: 'whatsapp', name: 'order_update', language: 'en', body});
-    const {conversation} = await launchComposer(workspace, CLOSED_WINDOW);
+    const {conversation} = await launchConversation({workspace, overrides: CLOSED_WINDOW});
     await pressButton('Choose a template');
     await pressButton(/Order update/);
     return {workspace, conversation};
@@ -18,15 +20,16 @@ async function openTemplate() {
 
 describe('closed reply window', () => {
     it('gives the reason and offers no input for a reply', async () => {
-        await launchComposer(await createWorkspace(), {...CLOSED_WINDOW, channel: 'instagram'});
+        await launchConversation({overrides: {...CLOSED_WINDOW, channel: 'instagram'}});
 
         expect(screen.getByText(/Instagram allows replies for 24 hours/)).toBeOnTheScreen();
         expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
     });
 
     it('accepts a note', async () => {
-        const workspace = await createWorkspace();
-        const {conversation} = await launchComposer(workspace, {...CLOSED_WINDOW, channel: 'messenger'});
+        const {workspace, conversation} = await launchConversation({
+            overrides: {...CLOSED_WINDOW, channel: 'messenger'},
+        });
 
         await pressButton('Write a note');
         await sendText('Call her instead');
@@ -35,8 +38,7 @@ describe('closed reply window', () => {
     });
 
     it('keeps the reply draft until the customer writes again', async () => {
-        const workspace = await createWorkspace();
-        const {conversation} = await launchComposer(workspace);
+        const {workspace, conversation} = await launchConversation();
         await typeIntoField('Message', 'It ships today');
         await updateDocument(workspace, 'conversations', conversation.id, CLOSED_WINDOW);
         await screen.findByText('Your draft is kept');
@@ -44,6 +46,29 @@ describe('closed reply window', () => {
         await updateDocument(workspace, 'conversations', conversation.id, {last_inbound_at: Date.now()});
 
         expect(await findComposerInput()).toHaveDisplayValue('It ships today');
+    });
+
+    it('sends a refused reply on Retry after the customer writes again', async () => {
+        const {workspace, conversation, device} = await launchConversation();
+        device.setAirplaneMode(true);
+        await sendText('It ships today');
+        await updateDocument(workspace, 'conversations', conversation.id, CLOSED_WINDOW);
+        device.setAirplaneMode(false);
+        await findBubble('It ships today', 'Not sent');
+        await updateDocument(workspace, 'conversations', conversation.id, {last_inbound_at: Date.now()});
+
+        await pressButton('Retry');
+
+        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{body: 'It ships today'}]);
+    });
+
+    it('quotes a message in a note', async () => {
+        await launchConversation({messages: [{body: 'Is it in stock'}], overrides: CLOSED_WINDOW});
+
+        await chooseMessageAction('Is it in stock', 'quote');
+
+        expect(await screen.findByText('Replying to Noura Al-Salem')).toBeOnTheScreen();
+        expect(screen.getByRole('radio', {name: 'Note'})).toBeChecked();
     });
 });
 

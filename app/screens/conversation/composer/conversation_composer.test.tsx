@@ -1,35 +1,21 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {
-    findComposerInput,
-    launchComposer,
-    moveCursor,
-    openConversation,
-    sendText,
-    waitForMessages,
-} from '@test/app/composer_actions';
+import {findComposerInput, moveCursor, sendText, waitForDeliveries, waitForMessages} from '@test/app/composer_actions';
+import {launchConversation, openConversation} from '@test/app/conversation_actions';
 import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {buildLocalFile} from '@test/factories/local_file';
-import {getChannelDeliveries} from '@test/factories/stand_in';
-import {appendMessages} from '@test/factories/thread';
 import {createConversation, createDocument, createWorkspace, updateDocument} from '@test/factories/workspace';
-import {waitUntil} from '@test/wait_until';
 
-async function launchInNewWorkspace(conversationOverrides = {}) {
-    const workspace = await createWorkspace();
-    return {workspace, ...(await launchComposer(workspace, conversationOverrides))};
-}
-
-async function launchWithGreeting(conversationOverrides = {}) {
+async function launchWithGreeting(overrides = {}) {
     const workspace = await createWorkspace();
     const body = 'Hello {{contact.first_name}}, this is {{agent.first_name}}.';
     await createDocument(workspace, 'savedReplies', {shortcode: 'hello', body});
-    return {workspace, ...(await launchComposer(workspace, conversationOverrides))};
+    return launchConversation({workspace, overrides});
 }
 
 describe('sending', () => {
     it('sends once for a double tap', async () => {
-        const {workspace, conversation} = await launchInNewWorkspace();
+        const {workspace, conversation} = await launchConversation();
         await typeIntoField('Message', 'First');
 
         const sendButton = await screen.findByRole('button', {name: 'Send'});
@@ -42,7 +28,7 @@ describe('sending', () => {
     });
 
     it('keeps what is typed while the message is being stored', async () => {
-        await launchInNewWorkspace();
+        await launchConversation();
         await typeIntoField('Message', 'First');
 
         fireEvent.press(await screen.findByRole('button', {name: 'Send'}));
@@ -52,7 +38,7 @@ describe('sending', () => {
     });
 
     it('keeps the text and gives the reason when the disk is full', async () => {
-        const {device} = await launchInNewWorkspace();
+        const {device} = await launchConversation();
         await typeIntoField('Message', 'A new one ships today');
         device.services.keyValueStore.isFull = true;
 
@@ -63,7 +49,7 @@ describe('sending', () => {
     });
 
     it("keeps pasted text over the channel's limit whole, and blocks it", async () => {
-        await launchInNewWorkspace({channel: 'messenger'});
+        await launchConversation({overrides: {channel: 'messenger'}});
 
         await typeIntoField('Message', 'a'.repeat(2001));
 
@@ -75,12 +61,11 @@ describe('sending', () => {
 
 describe('quotes', () => {
     async function quoteCustomerMessage() {
-        const {workspace, conversation} = await launchInNewWorkspace();
-        const [message] = await appendMessages(workspace, conversation, [{body: 'Is it in stock?'}]);
+        const {workspace, conversation, messages} = await launchConversation({messages: [{body: 'Is it in stock?'}]});
         fireEvent(await screen.findByLabelText(/^Noura Al-Salem, Is it in stock/), 'longPress');
         await pressButton(/Quote$/);
         await screen.findByText('Replying to Noura Al-Salem');
-        return {workspace, conversation, message};
+        return {workspace, conversation, message: messages[0]};
     }
 
     it('sends the quote with the reply', async () => {
@@ -105,7 +90,7 @@ describe('quotes', () => {
 
 describe('notes', () => {
     it('stays in Note mode after sending', async () => {
-        await launchInNewWorkspace();
+        await launchConversation();
         await pressByRole('radio', 'Note');
 
         await sendText('Second order this month');
@@ -114,7 +99,7 @@ describe('notes', () => {
     });
 
     it('sends nothing to the channel for a photo with no text', async () => {
-        const {workspace, device, conversation} = await launchInNewWorkspace();
+        const {workspace, device, conversation} = await launchConversation();
         device.services.media.pickResults.push({outcome: 'picked', files: [buildLocalFile()]});
         await pressByRole('radio', 'Note');
         await pressButton('Attach');
@@ -126,13 +111,11 @@ describe('notes', () => {
         await waitForMessages(workspace, conversation, 1);
         await pressByRole('radio', 'Reply');
         await sendText('Anything else?');
-        await waitUntil(async () =>
-            expect(await getChannelDeliveries(workspace)).toMatchObject([{message: {body: 'Anything else?'}}]),
-        );
+        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{body: 'Anything else?'}]);
     });
 
     it('mentions the colleague who is picked', async () => {
-        const {workspace, conversation} = await launchInNewWorkspace();
+        const {workspace, conversation} = await launchConversation();
         await pressByRole('radio', 'Note');
         await typeIntoField('Message', 'Ask @hu');
 
@@ -147,7 +130,7 @@ describe('notes', () => {
 
 describe('drafts', () => {
     it('does not carry a note over to the reply', async () => {
-        await launchInNewWorkspace();
+        await launchConversation();
         await pressByRole('radio', 'Note');
         await typeIntoField('Message', 'Difficult customer');
 
@@ -157,7 +140,7 @@ describe('drafts', () => {
     });
 
     it('restores the text and the mode after the app is killed', async () => {
-        const {device, conversation} = await launchInNewWorkspace();
+        const {device, conversation} = await launchConversation();
         await pressByRole('radio', 'Note');
         await typeIntoField('Message', 'Call the courier');
 
@@ -169,7 +152,7 @@ describe('drafts', () => {
     });
 
     it('shows a draft only in its own conversation', async () => {
-        const {workspace} = await launchInNewWorkspace();
+        const {workspace} = await launchConversation();
         await createConversation(workspace, {contact_name: 'Mia Chen', assignee_agent_id: workspace.agent.id});
         await typeIntoField('Message', 'Dear Noura');
 
@@ -224,7 +207,7 @@ describe('saved replies', () => {
     });
 
     it('says when the workspace has none', async () => {
-        await launchInNewWorkspace();
+        await launchConversation();
 
         await pressButton('Saved replies');
 

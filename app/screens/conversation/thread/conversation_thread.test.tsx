@@ -3,15 +3,15 @@ import {Linking} from 'react-native';
 
 import {setChannelBehavior} from '@dev/stand_in/client';
 import {setAppState} from '@test/app/account_actions';
-import {openConversation, sendText} from '@test/app/composer_actions';
-import {chooseMessageAction, findBubble, getLoadedSequences, launchThread} from '@test/app/thread_actions';
+import {sendText, waitForDeliveries} from '@test/app/composer_actions';
+import {launchConversation, openConversation} from '@test/app/conversation_actions';
+import {chooseMessageAction, findBubble, getLoadedSequences} from '@test/app/thread_actions';
 import {launchSignedIn, pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
-import {getChannelDeliveries} from '@test/factories/stand_in';
 import {appendMessages, createThread, listNumberedMessages} from '@test/factories/thread';
 import {createWorkspace, getDocument, getMessages, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
 
-const listQuestion = () => [{body: 'Is it in stock'}];
+const QUESTION = {body: 'Is it in stock'};
 
 function listSequences(first, last) {
     return Array.from({length: last - first + 1}, (_, index) => first + index);
@@ -36,7 +36,7 @@ async function countRenderedBubbles(action) {
 
 describe('paging', () => {
     it('opens with the latest page, and adds the older one on scrolling', async () => {
-        await launchThread(() => listNumberedMessages(56));
+        await launchConversation({messages: listNumberedMessages(56)});
         await expectLoadedRange(7, 56);
 
         fireEvent(screen.getByTestId('thread.list'), 'endReached');
@@ -62,11 +62,10 @@ describe('paging', () => {
 });
 
 it('catches up on resuming after the listener has died in the background', async () => {
-    const {device, workspace, conversation} = await launchThread(listQuestion);
+    const {device, workspace, conversation} = await launchConversation({messages: [QUESTION]});
     await setAppState('background');
-    device.proxy.setMode('stalled');
+    await device.proxy.stallListeners();
     await appendMessages(workspace, conversation, listNumberedMessages(3));
-    device.proxy.setMode('open');
 
     await setAppState('active');
 
@@ -75,13 +74,13 @@ it('catches up on resuming after the listener has died in the background', async
 
 describe('rendering', () => {
     it('renders no bubble for a keystroke', async () => {
-        await launchThread(() => listNumberedMessages(5));
+        await launchConversation({messages: listNumberedMessages(5)});
 
         expect(await countRenderedBubbles(() => typeIntoField('Message', 'Y'))).toBe(0);
     });
 
     it('renders the new bubble and the one before it when a message arrives', async () => {
-        const {workspace, conversation} = await launchThread(() => listNumberedMessages(5));
+        const {workspace, conversation} = await launchConversation({messages: listNumberedMessages(5)});
 
         const renderCount = await countRenderedBubbles(async () => {
             await appendMessages(workspace, conversation, [{body: 'Message 6'}]);
@@ -92,11 +91,13 @@ describe('rendering', () => {
     });
 
     it('shows a location, a contact card and an unknown type', async () => {
-        await launchThread(() => [
-            {body: '', content: {type: 'location', latitude: 24.8, longitude: 46.6, name: null, address: null}},
-            {body: '', content: {type: 'contact_card', contacts: [{name: 'Fahad', phones: ['0500000002']}]}},
-            {body: '', content: {type: 'unsupported'}},
-        ]);
+        await launchConversation({
+            messages: [
+                {body: '', content: {type: 'location', latitude: 24.8, longitude: 46.6, name: null, address: null}},
+                {body: '', content: {type: 'contact_card', contacts: [{name: 'Fahad', phones: ['0500000002']}]}},
+                {body: '', content: {type: 'unsupported'}},
+            ],
+        });
 
         const list = within(screen.getByTestId('thread.list'));
 
@@ -108,7 +109,10 @@ describe('rendering', () => {
 
 describe('unread messages', () => {
     it('clears the count and keeps the line', async () => {
-        const {workspace, conversation} = await launchThread(() => listNumberedMessages(3), {unread_count: 2});
+        const {workspace, conversation} = await launchConversation({
+            messages: listNumberedMessages(3),
+            overrides: {unread_count: 2},
+        });
 
         await waitUntil(async () =>
             expect(await getDocument(workspace, 'conversations', conversation.id)).toMatchObject({unread_count: 0}),
@@ -118,7 +122,7 @@ describe('unread messages', () => {
     });
 
     it('leaves a message unread while the app is in the background', async () => {
-        const {workspace, conversation} = await launchThread(listQuestion);
+        const {workspace, conversation} = await launchConversation({messages: [QUESTION]});
         await setAppState('background');
 
         await updateDocument(workspace, 'conversations', conversation.id, {unread_count: 1});
@@ -134,7 +138,7 @@ describe('unread messages', () => {
 
 describe('the stored thread', () => {
     it('shows after a restart while the server stalls', async () => {
-        const {device, conversation} = await launchThread(listQuestion);
+        const {device, conversation} = await launchConversation({messages: [QUESTION]});
         await waitUntil(() => expect(getStoredText(device)).toContain('Is it in stock'));
         device.proxy.setMode('stalled');
         await device.restartApp();
@@ -145,7 +149,7 @@ describe('the stored thread', () => {
     });
 
     it('is deleted when a colleague gets the conversation', async () => {
-        const {device, workspace, conversation} = await launchThread(listQuestion);
+        const {device, workspace, conversation} = await launchConversation({messages: [QUESTION]});
         await waitUntil(() => expect(getStoredText(device)).toContain('Is it in stock'));
 
         await updateDocument(workspace, 'conversations', conversation.id, {assignee_agent_id: workspace.colleague.id});
@@ -156,7 +160,7 @@ describe('the stored thread', () => {
 
 describe('acting on a message', () => {
     it('deletes a waiting reply, which is then never delivered', async () => {
-        const {device, workspace} = await launchThread(listQuestion);
+        const {device, workspace} = await launchConversation({messages: [QUESTION]});
         device.setAirplaneMode(true);
         await sendText('Wrong customer');
         fireEvent(await findBubble('Wrong customer', 'Waiting'), 'longPress');
@@ -165,13 +169,11 @@ describe('acting on a message', () => {
         device.setAirplaneMode(false);
         await sendText('Yes');
 
-        await waitUntil(async () =>
-            expect((await getChannelDeliveries(workspace)).map(({message}) => message.body)).toEqual(['Yes']),
-        );
+        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{body: 'Yes'}]);
     });
 
     it('sends an unconfirmed reply again on Retry', async () => {
-        const {workspace} = await launchThread(listQuestion);
+        const {workspace} = await launchConversation({messages: [QUESTION]});
         await setChannelBehavior(workspace.workspaceId, {outcome: 'unknown'});
         await sendText('Yes');
         await screen.findByText('Not confirmed');
@@ -183,9 +185,9 @@ describe('acting on a message', () => {
     });
 
     it('quotes a note only in another note', async () => {
-        const {workspace, conversation} = await launchThread(({colleague}) => [
-            {sender_type: 'agent', sender_id: colleague.id, kind: 'note', body: 'Offer a discount'},
-        ]);
+        const workspace = await createWorkspace();
+        const note = {sender_type: 'agent', sender_id: workspace.colleague.id, kind: 'note', body: 'Offer a discount'};
+        const {conversation} = await launchConversation({workspace, messages: [note]});
 
         await chooseMessageAction('Offer a discount', 'quote');
         await sendText('Agreed');
@@ -201,7 +203,7 @@ describe('acting on a message', () => {
 
     it('opens a link', async () => {
         const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-        await launchThread(() => [{body: 'Like this one: example.com/lamp'}]);
+        await launchConversation({messages: [{body: 'Like this one: example.com/lamp'}]});
 
         await pressByRole('link', 'example.com/lamp');
 

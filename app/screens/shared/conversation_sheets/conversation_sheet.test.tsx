@@ -1,9 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {launchInConversation, openMenuPage} from '@test/app/conversation_actions';
+import {LOCALES} from '@i18n/locale';
+import {launchConversation, openMenuPage} from '@test/app/conversation_actions';
 import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {buildAgent} from '@test/factories/documents';
-import {createDocument, getMessages} from '@test/factories/workspace';
+import {createDocument, getMessages, updateDocument} from '@test/factories/workspace';
 
 const NO_CONNECTION = 'No connection. Check your network and try again.';
 
@@ -23,7 +24,7 @@ async function openMacro(workspace, macro) {
 
 describe('with a screen reader', () => {
     it('hides the screen behind the open sheet', async () => {
-        await launchInConversation();
+        await launchConversation();
 
         await pressButton('Conversation actions');
 
@@ -34,7 +35,7 @@ describe('with a screen reader', () => {
 
 describe('changing a conversation', () => {
     it('shows a change while the server is stalled, and rolls it back when the request fails', async () => {
-        const {device} = await launchInConversation();
+        const {device} = await launchConversation();
         await openMenuPage(/^Priority/);
         device.proxy.setMode('stalled');
 
@@ -46,8 +47,19 @@ describe('changing a conversation', () => {
         expect(screen.queryByRole('button', {name: 'Priority: Urgent'})).toBeNull();
     });
 
+    it('rolls a change back with the reason when the server refuses it', async () => {
+        const {workspace, conversation, device} = await launchConversation();
+        device.proxy.blockService('firestore');
+        await updateDocument(workspace, 'conversations', conversation.id, {assignee_agent_id: workspace.colleague.id});
+
+        await pressButton('Resolve');
+
+        expect(await screen.findByText(LOCALES.en.translate('errors.conversation_unavailable'))).toBeOnTheScreen();
+        expect(await screen.findByRole('button', {name: 'Status: Open'})).toBeOnTheScreen();
+    });
+
     it('changes nothing offline, and does not replay the change later', async () => {
-        const {device, getStoredConversation} = await launchInConversation();
+        const {device, getStoredConversation} = await launchConversation();
         device.setAirplaneMode(true);
 
         await pressButton('Resolve');
@@ -63,7 +75,7 @@ describe('changing a conversation', () => {
     });
 
     it('restores the status on Undo', async () => {
-        const {getStoredConversation} = await launchInConversation();
+        const {getStoredConversation} = await launchConversation();
 
         await pressButton('Resolve');
         await pressButton('Undo');
@@ -72,7 +84,7 @@ describe('changing a conversation', () => {
     });
 
     it('selects several labels without closing the sheet', async () => {
-        const {workspace, getStoredConversation} = await launchInConversation();
+        const {workspace, getStoredConversation} = await launchConversation();
         const label = await createDocument(workspace, 'labels', {title: 'VIP', color: '#8b5cf6'});
         await openMenuPage('Labels');
 
@@ -83,7 +95,7 @@ describe('changing a conversation', () => {
     });
 
     it('refuses a wake time in the past', async () => {
-        await launchInConversation();
+        await launchConversation();
         await pressButton('Conversation actions');
         await pressByRole('radio', 'Snooze');
         await pressButton('Pick a date and time');
@@ -97,7 +109,7 @@ describe('changing a conversation', () => {
 
 describe('assigning', () => {
     it('offers an agent only themselves and their own team', async () => {
-        const {workspace} = await launchInConversation();
+        const {workspace} = await launchConversation();
         await createDocument(workspace, 'teams', {name: 'Sales', member_ids: [], auto_assign: false});
 
         await pressButton('Assignee: You');
@@ -108,7 +120,7 @@ describe('assigning', () => {
     });
 
     it('lets a supervisor find a colleague in a long list', async () => {
-        const {workspace, getStoredConversation} = await launchInConversation('supervisor');
+        const {workspace, getStoredConversation} = await launchConversation({role: 'supervisor'});
         await Promise.all(Array.from({length: 10}, () => createDocument(workspace, 'agents', buildAgent())));
         await pressButton('Assignee: You');
 
@@ -124,7 +136,7 @@ describe('assigning', () => {
 
 describe('macros', () => {
     it('shows the steps first, and then runs them', async () => {
-        const {workspace, getStoredConversation} = await launchInConversation();
+        const {workspace, getStoredConversation} = await launchConversation();
         await openMacro(workspace, GREETING_MACRO);
         await screen.findByText('Set priority to High');
         expect(screen.getByText('Hello Noura')).toBeOnTheScreen();
@@ -136,7 +148,7 @@ describe('macros', () => {
     });
 
     it('rolls every step back with the reason when the server refuses one', async () => {
-        const {workspace, conversation} = await launchInConversation('agent', {contact_name: '0500000001'});
+        const {workspace, conversation} = await launchConversation({overrides: {contact_name: '0500000001'}});
         await openMacro(workspace, GREETING_MACRO);
 
         await pressButton('Run this macro');
@@ -148,7 +160,7 @@ describe('macros', () => {
     });
 
     it('disables a macro that the role may not run, with the reason', async () => {
-        const {workspace} = await launchInConversation();
+        const {workspace} = await launchConversation();
 
         await openMacro(workspace, {name: 'Hand over', actions: [{type: 'assign_team', value: 'support'}]});
 

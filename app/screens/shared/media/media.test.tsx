@@ -4,20 +4,22 @@ import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {getMediaUrl, setMediaBehavior} from '@dev/stand_in/client';
 import {MAX_ATTACHMENT_BYTES} from '@domain/limits';
-import {launchSignedIn, pressButton} from '@test/app/user_actions';
-import {createAttachmentThread} from '@test/factories/attachment_thread';
+import {waitForDeliveries} from '@test/app/composer_actions';
+import {launchConversation} from '@test/app/conversation_actions';
+import {pressButton} from '@test/app/user_actions';
+import {storeCustomerFile} from '@test/factories/attachment_thread';
 import {buildLocalFile} from '@test/factories/local_file';
-import {getChannelDeliveries} from '@test/factories/stand_in';
-import {getMessages, updateDocument} from '@test/factories/workspace';
+import {createWorkspace, getMessages, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
 
 const PDF = {type: 'file', mime: 'application/pdf', file_name: 'فاتورة.pdf'};
 
-async function openThread(files = []) {
-    const {workspace, conversation} = await createAttachmentThread(files);
-    const device = await launchSignedIn(workspace, workspace.agent);
-    fireEvent.press(await screen.findByText(conversation.contact_name));
-    await screen.findByRole('button', {name: 'Attach'});
+async function launchWithFiles(files = [], messageOverrides = {}) {
+    const workspace = await createWorkspace();
+    const messages = await Promise.all(
+        files.map(async (file) => ({...(await storeCustomerFile(workspace, file)), ...messageOverrides})),
+    );
+    const {conversation, device} = await launchConversation({workspace, messages});
     return {workspace, conversation, media: device.services.media, phoneLine: device.phoneLine};
 }
 
@@ -25,14 +27,6 @@ async function pickFrom(media, sourceLabel, result) {
     media.pickResults.push(result);
     await pressButton('Attach');
     await pressButton(sourceLabel);
-}
-
-function waitForDeliveries(workspace, expectedCount) {
-    return waitUntil(async () => {
-        const deliveries = await getChannelDeliveries(workspace);
-        expect(deliveries).toHaveLength(expectedCount);
-        return deliveries;
-    });
 }
 
 function getHoldHandlers() {
@@ -47,7 +41,7 @@ async function holdRecordButton(media) {
 
 describe('attaching', () => {
     it('sends all of four picked photos, in order', async () => {
-        const {workspace, conversation, media} = await openThread();
+        const {workspace, conversation, media} = await launchWithFiles();
         const files = ['a', 'b', 'c', 'd'].map((name) => buildLocalFile({file_name: `${name}.jpg`}));
         await pickFrom(media, 'Library', {outcome: 'picked', files});
         await screen.findByRole('button', {name: 'Remove d.jpg'});
@@ -60,7 +54,7 @@ describe('attaching', () => {
     });
 
     it('names the reason for each refused file and attaches the rest', async () => {
-        const {media} = await openThread();
+        const {media} = await launchWithFiles();
         const files = [
             buildLocalFile({...PDF, size_bytes: MAX_ATTACHMENT_BYTES + 1, uri: ''}),
             buildLocalFile({...PDF, size_bytes: 0}),
@@ -77,7 +71,7 @@ describe('attaching', () => {
     });
 
     it('deletes the saved file of a removed preview', async () => {
-        const {media} = await openThread();
+        const {media} = await launchWithFiles();
         const deleteFile = jest.spyOn(media.queuedFiles, 'deleteFile');
         const file = buildLocalFile();
         await pickFrom(media, 'Library', {outcome: 'picked', files: [file]});
@@ -89,7 +83,7 @@ describe('attaching', () => {
     });
 
     it('shows no upload progress on a message whose upload has failed', async () => {
-        const {workspace, media} = await openThread();
+        const {workspace, media} = await launchWithFiles();
         await setMediaBehavior(workspace.workspaceId, {delay_ms: 1000, is_failing: true});
         await pickFrom(media, 'Files', {outcome: 'picked', files: [buildLocalFile(PDF)]});
         await pressButton('Send');
@@ -100,8 +94,20 @@ describe('attaching', () => {
         expect(screen.queryByText(/^Uploading/)).not.toBeOnTheScreen();
     });
 
+    it('goes on uploading after the user has left the conversation', async () => {
+        const {workspace, media} = await launchWithFiles();
+        await setMediaBehavior(workspace.workspaceId, {delay_ms: 1000});
+        await pickFrom(media, 'Files', {outcome: 'picked', files: [buildLocalFile(PDF)]});
+        await pressButton('Send');
+        await screen.findByText(/^Uploading \d+%$/);
+
+        await pressButton('Back');
+
+        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{attachment: {file_name: PDF.file_name}}]);
+    });
+
     it('links to the system settings when the camera is denied', async () => {
-        const {media} = await openThread();
+        const {media} = await launchWithFiles();
         const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
         await pickFrom(media, 'Camera', {outcome: 'permission_denied'});
 
@@ -113,7 +119,7 @@ describe('attaching', () => {
 
 describe('recording', () => {
     it('sends the voice note when the finger lifts', async () => {
-        const {workspace, conversation, media} = await openThread();
+        const {workspace, conversation, media} = await launchWithFiles();
         await holdRecordButton(media);
 
         act(() => getHoldHandlers().onEnd({translationY: 0}, true));
@@ -123,7 +129,7 @@ describe('recording', () => {
     });
 
     it('discards the voice note when the finger has slid up', async () => {
-        const {media} = await openThread();
+        const {media} = await launchWithFiles();
         await holdRecordButton(media);
 
         act(() => getHoldHandlers().onEnd({translationY: -100}, true));
@@ -132,17 +138,17 @@ describe('recording', () => {
     });
 
     it('records without holding for a screen reader', async () => {
-        const {workspace, media} = await openThread();
+        const {workspace, media} = await launchWithFiles();
         media.recorder.extraSeconds = 12;
         fireEvent(screen.getByRole('button', {name: 'Record a voice note'}), 'accessibilityTap');
 
         await pressButton('Send voice note');
 
-        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{channel: 'whatsapp'}]);
+        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{attachment: {type: 'audio'}}]);
     });
 
     it('discards the voice note when a call comes in', async () => {
-        const {workspace, media, phoneLine} = await openThread();
+        const {workspace, media, phoneLine} = await launchWithFiles();
         await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});
         await waitUntil(() => expect(phoneLine.status.lineState).toBe('connecting'));
         phoneLine.connectLine();
@@ -154,7 +160,7 @@ describe('recording', () => {
     });
 
     it('explains a denied microphone', async () => {
-        const {media} = await openThread();
+        const {media} = await launchWithFiles();
         media.recorder.permission = false;
 
         act(() => getHoldHandlers().onStart());
@@ -165,7 +171,7 @@ describe('recording', () => {
 
 describe('a received attachment', () => {
     it('is offered to other apps when it is a file', async () => {
-        const {workspace, conversation, media} = await openThread([{metadata: PDF}]);
+        const {workspace, conversation, media} = await launchWithFiles([{metadata: PDF}]);
         const [{attachments}] = await getMessages(workspace, conversation.id);
 
         fireEvent.press(await screen.findByText(PDF.file_name));
@@ -174,8 +180,28 @@ describe('a received attachment', () => {
         await waitFor(() => expect(media.sharedFiles).toEqual([expectedFile]));
     });
 
+    it('opens in the viewer when it is a photo', async () => {
+        await launchWithFiles([{metadata: {file_name: 'lamp.jpg'}}]);
+
+        await pressButton('Photo');
+
+        expect(await screen.findByRole('heading', {name: 'lamp.jpg'})).toBeOnTheScreen();
+    });
+
+    it('is drawn at the size of a sticker when it is one', async () => {
+        await launchWithFiles([{metadata: {mime: 'image/webp'}}], {content: {type: 'sticker'}});
+
+        expect(await screen.findByRole('button', {name: 'Sticker'})).toHaveStyle({height: 128});
+    });
+
+    it('says so when the server could not receive it', async () => {
+        await launchWithFiles([{metadata: {state: 'failed'}}]);
+
+        expect(await screen.findByText("Couldn't be received")).toBeOnTheScreen();
+    });
+
     it('plays in the viewer when it is a video', async () => {
-        await openThread([{metadata: {type: 'video', mime: 'video/mp4', duration_s: 6}}]);
+        await launchWithFiles([{metadata: {type: 'video', mime: 'video/mp4', duration_s: 6}}]);
 
         await pressButton('Video · 0:06');
 
@@ -183,7 +209,7 @@ describe('a received attachment', () => {
     });
 
     it('stops playing when the user leaves the conversation', async () => {
-        const {media} = await openThread([{metadata: {type: 'audio', mime: 'audio/wav', duration_s: 24}}]);
+        const {media} = await launchWithFiles([{metadata: {type: 'audio', mime: 'audio/wav', duration_s: 24}}]);
         await pressButton('Play voice note');
         await waitFor(() => expect(media.audioPlayers).toHaveLength(1));
 
