@@ -3,6 +3,7 @@ const {TestEnvironment} = require('jest-environment-node');
 /** The `node` condition serves firebase-admin, with which the tests create their data. */
 module.exports = class PhoneEnvironment extends TestEnvironment {
     customExportConditions = ['require', 'react-native', 'node'];
+    timers = [];
 
     constructor(...args) {
         super(...args);
@@ -21,5 +22,16 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
             TextDecoder,
             structuredClone,
         };
+        this.global.setTimeout = (...timerArguments) => {
+            const timer = setTimeout(...timerArguments);
+            this.timers.push(timer);
+            return timer;
+        };
+    }
+
+    /** Firebase leaves request timeouts running after `deleteApp`: 45 s in WebChannel, and 60 s in Auth. */
+    teardown() {
+        this.timers.forEach((timer) => clearTimeout(timer));
+        return super.teardown();
     }
 };
