@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 
 import {useLocale} from '@i18n/locale_context';
@@ -7,10 +7,16 @@ import {EmptyState} from './empty_state';
 import {HeaderBar} from './header_bar';
 import {Screen} from './screen';
 
-type Props = {onBack?: () => void; children: ReactNode};
+type Props = {
+    onBack?: () => void;
+    /** Called once the children have unmounted. */
+    onCrash?: () => void;
+    children: ReactNode;
+};
 
-function CrashState({resetErrorBoundary, onBack}: FallbackProps & Pick<Props, 'onBack'>) {
+function CrashState({resetErrorBoundary, onBack, onCrash}: FallbackProps & Omit<Props, 'children'>) {
     const {translate} = useLocale();
+    useEffect(() => onCrash?.(), [onCrash]);
     return (
         <Screen headerBackground='surface' header={<HeaderBar title='' onBack={onBack} />}>
             <EmptyState
@@ -25,8 +31,8 @@ function CrashState({resetErrorBoundary, onBack}: FallbackProps & Pick<Props, 'o
 }
 
 /** Replaces children that throw while rendering with a recovery state. */
-export function CrashBoundary({onBack, children}: Props) {
+export function CrashBoundary({children, ...handlers}: Props) {
     return (
-        <ErrorBoundary fallbackRender={(props) => <CrashState {...props} onBack={onBack} />}>{children}</ErrorBoundary>
+        <ErrorBoundary fallbackRender={(props) => <CrashState {...props} {...handlers} />}>{children}</ErrorBoundary>
     );
 }

@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import type {StackParams} from '@app/routes';
 import {CrashBoundary} from '@components/crash_boundary';
+import {useLiveRegistry} from '@queries/live/live_registry';
 import {AccountsScreen} from '@screens/accounts/accounts_screen';
 import {AddAccountScreen} from '@screens/add_account/add_account_screen';
 import {CallsScreen} from '@screens/calls/calls_screen';
@@ -19,12 +20,16 @@ import {SettingsScreen} from '@screens/settings/settings_screen';
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function TabStack({firstScreen}: {firstScreen: keyof StackParams}) {
+    const {discardUnusedData} = useLiveRegistry();
     return (
         <Stack.Navigator
             initialRouteName={firstScreen}
             screenOptions={{headerShown: false}}
             screenLayout={({route, navigation, children}) => (
-                <CrashBoundary onBack={route.name === firstScreen ? undefined : () => navigation.goBack()}>
+                <CrashBoundary
+                    onBack={route.name === firstScreen ? undefined : () => navigation.goBack()}
+                    onCrash={discardUnusedData}
+                >
                     {children}
                 </CrashBoundary>
             )}

@@ -36,6 +36,15 @@ export function createLiveRegistry(queryClient: QueryClient, storedCache: Stored
         restartListeners(): void {
             entriesBySourceId.forEach(({subscription}) => subscription.restart());
         },
+
+        /** For a crashed screen: cached data that made it throw would do so again before its listener could start. */
+        discardUnusedData: (): void => {
+            const queryCache = queryClient.getQueryCache();
+            for (const query of queryCache.findAll({predicate: (candidate) => candidate.getObserversCount() === 0})) {
+                queryCache.remove(query);
+                storedCache.removeData(query.queryKey);
+            }
+        },
     };
 }
 

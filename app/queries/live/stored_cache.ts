@@ -1,12 +1,12 @@
+import type {QueryKey} from '@tanstack/react-query';
 import {array, string} from 'yup';
 
 import type {Role} from '@domain/agent';
-import {defineFormat, type DeviceStorage, type StorageFormat} from '@storage/device_storage';
+import {CACHE_PREFIX, defineFormat, type DeviceStorage, type StorageFormat} from '@storage/device_storage';
 
 /** The first element names the kind of data, such as `inbox` or `thread`. */
 export type CacheKey = readonly [string, ...(string | number)[]];
 
-const CACHE_PREFIX = 'cache/';
 const MAX_ENTRIES_PER_KIND = 30;
 const RECENT_NAMES_FORMAT = defineFormat(array(string().required()).required());
 
@@ -21,7 +21,7 @@ export type StoredCache = ReturnType<typeof createStoredCache>;
  */
 export function createStoredCache(storage: DeviceStorage, role: Role) {
     const rolePrefix = `${CACHE_PREFIX}${role}/`;
-    const getName = (key: CacheKey) => rolePrefix + key.join('/');
+    const getName = (key: QueryKey) => rolePrefix + key.join('/');
     // Not validated again: the server wrote it, and a schema would delay the first rows.
     const getFormat = <Data>(): StorageFormat<Data> => ({version: 1, parse: (data) => data as Data});
     const ignoreFailure = () => undefined;
@@ -53,20 +53,26 @@ export function createStoredCache(storage: DeviceStorage, role: Role) {
         await storage.removeValues(names.filter((name) => !name.startsWith(rolePrefix)));
     });
 
+    function removeData(key: QueryKey): void {
+        scheduleWrite(() => storage.removeValues([getName(key)]));
+    }
+
     return {
+        removeData,
+
         async readData<Data>(key: CacheKey): Promise<Data | undefined> {
             return (await storage.readValue(getName(key), getFormat<Data>()).catch(ignoreFailure)) ?? undefined;
         },
 
         /** Null or undefined removes the entry. */
         writeData<Data>(key: CacheKey, data: Data): void {
+            if (data === null || data === undefined) {
+                removeData(key);
+                return;
+            }
             scheduleWrite(async () => {
-                if (data === null || data === undefined) {
-                    await storage.removeValues([getName(key)]);
-                } else {
-                    await evictLeastRecent(key);
-                    await storage.writeValue(getName(key), getFormat<Data>(), data);
-                }
+                await evictLeastRecent(key);
+                await storage.writeValue(getName(key), getFormat<Data>(), data);
             });
         },
     };

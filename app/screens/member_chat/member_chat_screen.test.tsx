@@ -1,19 +1,12 @@
-import {randomUUID} from 'node:crypto';
-
 import {screen} from '@testing-library/react-native';
 
-import {sendMemberMessage} from '@functions/member_messages/send_member_message';
-import {sendText} from '@test/app/composer_actions';
+import {findComposerInput, sendText} from '@test/app/composer_actions';
+import {launchConnected} from '@test/app/phone_actions';
 import {findBubble} from '@test/app/thread_actions';
-import {launchSignedIn, openTab, pressButton} from '@test/app/user_actions';
-import {invokeAs} from '@test/factories/server_context';
-import {createWorkspace, updateDocument} from '@test/factories/workspace';
+import {launchSignedIn, openTab, pressButton, typeIntoField} from '@test/app/user_actions';
+import {sendAsColleague} from '@test/factories/member_message';
+import {createWorkspace, getDocuments, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
-
-function sendAsColleague(workspace, body) {
-    const request = {client_id: randomUUID(), to_id: workspace.agent.id, body};
-    return invokeAs({...workspace, getCurrentTime: Date.now}, workspace.colleague, sendMemberMessage, request);
-}
 
 async function launchMemberChat(receivedBodies = []) {
     const workspace = await createWorkspace();
@@ -26,6 +19,8 @@ async function launchMemberChat(receivedBodies = []) {
     await screen.findByTestId('composer');
     return workspace;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('shows a sent message once, above the answer', async () => {
     const workspace = await launchMemberChat();
@@ -42,7 +37,7 @@ it('shows a sent message once, above the answer', async () => {
     ]);
 });
 
-it('clears the badge of the Team tab and keeps the unread line', async () => {
+it('keeps the unread line after the messages are marked read', async () => {
     await launchMemberChat(['Are you free', 'It is urgent']);
     await findBubble('It is urgent');
 
@@ -51,12 +46,14 @@ it('clears the badge of the Team tab and keeps the unread line', async () => {
     expect(screen.getByText('2 new messages')).toBeOnTheScreen();
 });
 
-it('returns to Members', async () => {
-    await launchMemberChat();
+it("calls the member's extension", async () => {
+    const {phoneLine} = await launchConnected('Keypad');
+    await openTab('Team');
+    await pressButton(/^Huda Zayed/);
 
-    await pressButton('Back');
+    await pressButton('Call');
 
-    expect(await screen.findByRole('button', {name: /^Layla Haddad/})).toBeOnTheScreen();
+    expect(phoneLine.dialledNumbers).toEqual(['204']);
 });
 
 it('keeps the history of a deactivated member, and takes no more messages', async () => {
@@ -67,4 +64,21 @@ it('keeps the history of a deactivated member, and takes no more messages', asyn
     await screen.findByText('Deactivated');
     expect(await findBubble('Goodbye')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
+
+it('shows the recovery state after a crash, and returns with the draft on Retry', async () => {
+    const workspace = await launchMemberChat(['Are you free']);
+    await findBubble('Are you free');
+    await typeIntoField('Message', 'In ten minutes');
+    const [message] = await getDocuments(workspace, 'memberMessages');
+    // React logs the error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation();
+    await updateDocument(workspace, 'memberMessages', message.id, {body: {isMalformed: true}});
+    await screen.findByText('This screen ran into a problem');
+    await updateDocument(workspace, 'memberMessages', message.id, {body: message.body});
+
+    await pressButton('Retry');
+
+    await findBubble('Are you free');
+    expect(await findComposerInput()).toHaveDisplayValue('In ten minutes');
 });
