@@ -11,6 +11,7 @@ export const LARGE_PHONE = {width: 430, height: 932};
 const CHROMIUM_ARGUMENTS = [
     '--disable-background-networking',
     '--disable-component-update',
+    '--disable-gpu',
     '--disable-sync',
     '--disable-quic',
     '--no-first-run',
@@ -24,6 +25,11 @@ export function launchBrowser() {
     return chromium.launch({executablePath, args: CHROMIUM_ARGUMENTS});
 }
 
+export async function loadApp(page, query) {
+    await page.goto(`${PREVIEW_URL}/?${query}`, {timeout: LOAD_TIMEOUT_MS});
+    await page.getByTestId('app.root').waitFor({timeout: LOAD_TIMEOUT_MS});
+}
+
 /** Opens a fresh install of the preview. `query` is a query string for the stand-ins, such as `keyboard=300`. */
 export async function openPreview(browser, {language = 'en', viewport = LARGE_PHONE, query = '', scale = 1} = {}) {
     const context = await browser.newContext({viewport, locale: language, deviceScaleFactor: scale});
@@ -35,8 +41,7 @@ export async function openPreview(browser, {language = 'en', viewport = LARGE_PH
     page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
     page.on('pageerror', (error) => consoleErrors.push(String(error)));
     page.on('request', (request) => contactedHosts.add(new URL(request.url()).hostname));
-    await page.goto(`${PREVIEW_URL}/?${query}`, {timeout: LOAD_TIMEOUT_MS});
-    await page.getByTestId('app.root').waitFor({timeout: LOAD_TIMEOUT_MS});
+    await loadApp(page, query);
 
     const {translate} = LOCALES[language];
     // Screens of other tabs, and those below the top of a stack, stay in the page.

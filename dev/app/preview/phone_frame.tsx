@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
 /** Takes the keyboard provider's position in the tree, and adds what a phone has and a browser lacks. */
 export function PhoneFrame({children}: {children: ReactNode}) {
     const {direction} = useLocale();
-    const {colors} = useTheme();
+    const {colors, scheme} = useTheme();
     const {width, height} = useWindowDimensions();
     const {insets, keyboardHeight} = height < LARGE_PHONE_MIN_HEIGHT ? SMALL_PHONE : LARGE_PHONE;
     const requestedKeyboardHeight = Number(new URLSearchParams(location.search).get('keyboard'));
@@ -49,7 +49,7 @@ export function PhoneFrame({children}: {children: ReactNode}) {
         [width, height],
     );
     return (
-        <View id='phone' style={styles.frame} {...{dir: direction}}>
+        <View id='phone' style={styles.frame} {...{dir: direction, dataSet: {scheme}}}>
             <style>{PREVIEW_CSS}</style>
             <SafeAreaFrameContext value={frame}>
                 <SafeAreaInsetsContext value={insets}>

@@ -4,12 +4,7 @@ import {postPushNotifications} from '@dev/stand_in/client';
 import {getCollection} from '@functions/collections';
 
 import {getAdminApp, getAdminFirestore} from '../../factories/admin_app';
-
-/** Toasts and alerts leave after a few seconds, which is less than a capture takes. */
-const SUSPEND_LONG_TIMERS = `{
-    const startTimer = window.setTimeout;
-    window.setTimeout = (task, delayMs, ...rest) => (delayMs >= 4000 ? 0 : startTimer(task, delayMs, ...rest));
-}`;
+import {suspendLongTimers} from '../scene_actions';
 
 async function openAccounts({pressButton, translate}) {
     await pressButton(translate('common.settings'));
@@ -55,6 +50,7 @@ async function captureAlert({capture, page, pressButton, translate}, stateName, 
 
 export const SCENES = {
     switching: {
+        expectedError: /status of 400/,
         login: 'agent',
         async run(preview) {
             const {capture, findText, logins, page, pressButton, translate} = preview;
@@ -67,7 +63,7 @@ export const SCENES = {
             await capture('accounts');
 
             const [{agent}] = await getSavedAccounts(page);
-            await page.evaluate(SUSPEND_LONG_TIMERS);
+            await suspendLongTimers(page);
             await runWithDisabledLogin(logins.agent, async () => {
                 await pressButton(logins.agent.email);
                 await findText(translate('accounts.sessionEnded')).waitFor();
@@ -81,6 +77,7 @@ export const SCENES = {
         },
     },
     expiry: {
+        expectedError: /status of 400/,
         login: 'emptyWorkspace',
         async run(preview) {
             const {capture, findText, logins, page, translate} = preview;
@@ -104,7 +101,7 @@ export const SCENES = {
                 .limit(1)
                 .get();
             const assignment = {kind: 'assigned', subject_id: docs[0].id};
-            await page.evaluate(SUSPEND_LONG_TIMERS);
+            await suspendLongTimers(page);
             await captureAlert(preview, 'alerts_conversation', account, assignment);
             await captureAlert(preview, 'alerts_member', account, {
                 kind: 'member_message',

@@ -1,5 +1,5 @@
-import {createLogin, PASSWORD} from '../../factories/login';
 import {createConversation, createWorkspace, updateDocument} from '../../factories/workspace';
+import {signInAs} from '../scene_actions';
 
 const LONG_PRESS_MS = 900;
 const ALMOST_ONE_DAY_MS = 23.5 * 60 * 60 * 1000;
@@ -75,16 +75,14 @@ export const SCENES = {
     emptyLists: {
         login: null,
         async run(preview) {
-            const {capture, language, pressButton, signIn, translate} = preview;
+            const {capture, pressButton, translate} = preview;
             const workspace = await createWorkspace();
-            const {agent, address} = workspace;
+            const {agent} = workspace;
             const conversation = await createConversation(workspace, {
                 assignee_agent_id: agent.id,
                 last_inbound_at: Date.now() - ALMOST_ONE_DAY_MS,
             });
-            await updateDocument(workspace, 'agents', agent.id, {language});
-            await createLogin(agent);
-            await signIn({address, email: agent.email, password: PASSWORD});
+            await signInAs(preview, workspace, agent);
             await openConversation(preview, conversation.contact_name);
             await pressButton(translate('composer.savedReplies'));
             await capture('composer_no_saved_replies');

@@ -2,6 +2,7 @@ import {getCollection} from '@functions/collections';
 
 import {getAdminFirestore} from '../../factories/admin_app';
 import {createConversation, createDocument, getDocuments, updateDocument} from '../../factories/workspace';
+import {stallListeners, suspendLongTimers} from '../scene_actions';
 
 const LONG_NAME = 'Abdulrahman bin Mohammed Al-Otaibi of Riyadh Interiors';
 
@@ -86,6 +87,7 @@ export const SCENES = {
                     .set(marker);
                 await pressButton(translate('conversation.menu'));
                 await pressByRole('radio', translate('conversation.snooze'));
+                await suspendLongTimers(preview.page);
                 await pressButton(translate('conversation.tomorrow'));
                 await capture('conversation_snoozed_with_viewer');
                 await setOffline(true);
@@ -99,7 +101,7 @@ export const SCENES = {
             await pressButton(translate('conversation.menu'));
             await pressButton(translate('conversation.viewCustomer'));
             await findText(translate('status.resolved')).waitFor();
-            await page.route(/Listen\/channel/, () => undefined);
+            await stallListeners(page);
             await findText(translate('status.resolved')).click();
             await capture('conversation_loading');
             await setOffline(true);

@@ -1,4 +1,7 @@
-const FIRESTORE_REQUESTS = /google\.firestore\.v1\.Firestore/;
+import {getCollection} from '@functions/collections';
+
+import {createConversation, createWorkspace} from '../../factories/workspace';
+import {signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
 
 async function openProfile({openTab, findField, pressButton, translate}, query, name) {
     await openTab('customers');
@@ -25,7 +28,7 @@ export const SCENES = {
     },
     loading: {
         async run({capture, findText, openTab, page, setOffline, translate}) {
-            await page.route(FIRESTORE_REQUESTS, () => undefined);
+            await stallListeners(page);
             await openTab('customers');
             await capture('customers_loading');
             await setOffline(true);
@@ -62,7 +65,7 @@ export const SCENES = {
         async run({capture, findText, openTab, page, pressButton}) {
             await openTab('customers');
             await findText('Elena Petrova').waitFor();
-            await page.route(FIRESTORE_REQUESTS, () => undefined);
+            await stallListeners(page);
             await pressButton(/Elena Petrova/);
             await capture('customers_profile_loading');
         },
@@ -72,6 +75,7 @@ export const SCENES = {
             const {capture, findText, pressButton, translate} = preview;
             await openProfile(preview, 'zainab', 'Zainab Qureshi');
             await findText(translate('customers.noConversations')).waitFor();
+            await suspendLongTimers(preview.page);
             await pressButton(`${translate('customers.emailAction')}, ${translate('tabs.unavailable')}`);
             await capture('customers_profile_sparse');
             await pressButton(translate('customers.messageAction'));
@@ -99,6 +103,21 @@ export const SCENES = {
             await pressButton(translate('common.back'));
             await findText(translate('customers.discardTitle')).waitFor();
             await capture('customers_discard');
+        },
+    },
+    deleted: {
+        login: null,
+        async run(preview) {
+            const {capture, findText, openTab, pressButton, translate} = preview;
+            const workspace = await createWorkspace();
+            const {contact_id: id, contact_name: name} = await createConversation(workspace);
+            await signInAs(preview, workspace, workspace.agent);
+            await openTab('customers');
+            await pressButton(name);
+            await findText(translate('customers.pastConversations')).waitFor();
+            await getCollection(workspace, 'contacts').doc(id).delete();
+            await findText(translate('customers.unavailableTitle')).waitFor();
+            await capture('customers_unavailable');
         },
     },
 };

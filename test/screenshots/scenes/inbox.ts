@@ -2,9 +2,9 @@ import {buildMessagePreview} from '@domain/message';
 import {MAX_INBOX_ROW_COUNT} from '@queries/inbox/inbox_paging';
 
 import {buildMessage} from '../../factories/documents';
-import {createLogin, PASSWORD} from '../../factories/login';
 import {createConversations, createWorkspace} from '../../factories/workspace';
 import {waitUntil} from '../../wait_until';
+import {denyListeners, signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
 
 const CUSTOMER_NAMES = ['Noura Al-Salem', 'أحمد القحطاني', 'Daniel Moreau', 'مريم الحربي', 'Priya Nair'];
 
@@ -24,7 +24,7 @@ async function swipeRow({page, language}, name, distance) {
 }
 
 /** For scenes that change conversations, or need ones that the seed lacks. */
-async function signInToOwnWorkspace({signIn}, buildOverridesList) {
+async function signInToOwnWorkspace(preview, buildOverridesList) {
     const workspace = await createWorkspace();
     const {supervisor} = workspace;
     const overridesList = buildOverridesList(workspace).map((overrides, index) => ({
@@ -34,8 +34,8 @@ async function signInToOwnWorkspace({signIn}, buildOverridesList) {
         last_message_at: Date.now() - index * 600_000,
         ...overrides,
     }));
-    await Promise.all([createConversations(workspace, overridesList), createLogin(supervisor)]);
-    await signIn({address: workspace.address, email: supervisor.email, password: PASSWORD});
+    await createConversations(workspace, overridesList);
+    await signInAs(preview, workspace, supervisor);
 }
 
 export const SCENES = {
@@ -101,6 +101,7 @@ export const SCENES = {
             await pressByRole('radio', translate('inbox.all'));
             await swipeRow(preview, 'Priya', 80);
             await capture('inbox_swipe_start');
+            await suspendLongTimers(page);
             await swipeRow(preview, 'Noura', -320);
             await capture('inbox_resolved');
         },
@@ -125,7 +126,7 @@ export const SCENES = {
         async run({capture, findText, page, pressButton, pressByRole, setOffline, translate}) {
             await findText(translate('inbox.emptyTitle')).waitFor();
             await capture('inbox_empty');
-            await page.route(/Listen\/channel/, () => undefined);
+            await stallListeners(page);
             await pressButton(translate('inbox.sort'));
             await pressByRole('radio', translate('inbox.waiting'));
             await capture('inbox_loading');
@@ -136,5 +137,23 @@ export const SCENES = {
     restricted: {
         login: 'restricted',
         run: ({capture}) => capture('inbox_restricted'),
+    },
+    denied: {
+        login: null,
+        async run({capture, findText, logins, page, signIn, translate}) {
+            await denyListeners(page, 'conversations');
+            await signIn(logins.supervisor);
+            await findText(translate('common.loadFailed')).waitFor();
+            await capture('inbox_denied');
+        },
+    },
+    crash: {
+        login: null,
+        expectedError: /flatMap/,
+        async run(preview) {
+            await signInToOwnWorkspace(preview, () => [{label_ids: 0}]);
+            await preview.findText(preview.translate('common.crashTitle')).waitFor();
+            await preview.capture('inbox_crash');
+        },
     },
 };

@@ -7,8 +7,7 @@ import {setMediaBehavior} from '@dev/stand_in/client';
 import {readSample} from '@dev/stand_in/samples';
 
 import {createAttachmentThread} from '../../factories/attachment_thread';
-import {createLogin, PASSWORD} from '../../factories/login';
-import {updateDocument} from '../../factories/workspace';
+import {signInAs} from '../scene_actions';
 
 const MEDIA_URLS = `${STAND_IN_URL}/media/**`;
 const VIDEO = {type: 'video', mime: 'video/mp4', file_name: null, duration_s: 6, width: 480, height: 360};
@@ -24,12 +23,10 @@ async function readSampleWith(name, overrides) {
 }
 
 /** These scenes add messages, so each has a workspace of its own. */
-async function openThread({findText, language, signIn}, files) {
+async function openThread(preview, files) {
     const {workspace, conversation} = await createAttachmentThread(await Promise.all(files));
-    await updateDocument(workspace, 'agents', workspace.agent.id, {language});
-    await createLogin(workspace.agent);
-    await signIn({address: workspace.address, email: workspace.agent.email, password: PASSWORD});
-    await findText(conversation.contact_name).click();
+    await signInAs(preview, workspace, workspace.agent);
+    await preview.findText(conversation.contact_name).click();
     return workspace;
 }
 

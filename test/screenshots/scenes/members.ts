@@ -1,3 +1,5 @@
+import {stallListeners} from '../scene_actions';
+
 export const SCENES = {
     list: {
         async run({capture, findField, findText, openTab, setOffline, translate}) {
@@ -22,6 +24,15 @@ export const SCENES = {
             await openTab('team');
             await findText(translate('team.emptyTitle')).waitFor();
             await capture('members_empty');
+        },
+    },
+    loading: {
+        login: null,
+        async run({capture, logins, openTab, page, signIn}) {
+            await stallListeners(page, 'agents');
+            await signIn(logins.supervisor);
+            await openTab('team');
+            await capture('members_loading');
         },
     },
 };

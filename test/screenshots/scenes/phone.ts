@@ -1,3 +1,5 @@
+import {denyListeners, stallListeners, suspendLongTimers} from '../scene_actions';
+
 const CUSTOMER_NUMBER = '0500000001';
 
 function createPhoneActions({page, findText, openTab, translate}) {
@@ -93,6 +95,37 @@ export const SCENES = {
             await controlLine('denyMicrophone');
             await pressExactButton(translate('calls.answer'));
             await capture('phone_call_microphone_denied');
+        },
+    },
+    historyLoading: {
+        async run({capture, openTab, page}) {
+            await stallListeners(page);
+            await openTab('calls');
+            await capture('phone_calls_loading');
+        },
+    },
+    historyDenied: {
+        async run({capture, findText, openTab, page, translate}) {
+            await denyListeners(page, 'callLogs');
+            await openTab('calls');
+            await findText(translate('common.loadFailed')).waitFor();
+            await capture('phone_calls_failed');
+        },
+    },
+    remoteEnd: {
+        login: 'agent',
+        async run(preview) {
+            const {capture, page, translate} = preview;
+            const {controlLine, openConnectedTab, pressExactButton} = createPhoneActions(preview);
+            await openConnectedTab('calls');
+            await suspendLongTimers(page);
+            await controlLine('receiveCall', '+971500000042');
+            await controlLine('endCall', 'remote_hangup');
+            await capture('phone_call_missed');
+            await controlLine('receiveCall', '+966500000001');
+            await pressExactButton(translate('calls.answer'));
+            await controlLine('endCall', 'remote_hangup');
+            await capture('phone_call_hung_up');
         },
     },
 };

@@ -15,7 +15,7 @@ export const SCENES = {
             await page.getByTestId('search.match').first().waitFor();
             await capture('search_customers');
             await searchField.fill('order');
-            await findText(translate('search.privateNote')).waitFor();
+            await findText(translate('thread.private')).waitFor();
             await searchField.blur();
             await capture('search_messages');
             await searchField.fill('trampoline');
@@ -24,6 +24,7 @@ export const SCENES = {
         },
     },
     failures: {
+        expectedError: /ERR_FAILED/,
         async run(preview) {
             const {capture, findText, page, setOffline, translate} = preview;
             const searchField = await openSearch(preview);

@@ -60,4 +60,16 @@ export const SCENES = {
             await preview.capture('settings_restricted');
         },
     },
+    registrationFailed: {
+        login: null,
+        async run(preview) {
+            await preview.page.evaluate(
+                "void (standIns.push.gateway.register = () => Promise.reject(new Error('no token')))",
+            );
+            await preview.signIn(preview.logins.supervisor);
+            await openSettings(preview);
+            await preview.findText(preview.translate('notifications.registrationFailed')).waitFor();
+            await preview.capture('settings_registration_failed');
+        },
+    },
 };

@@ -1,6 +1,7 @@
 export const SCENES = {
     form: {
         login: null,
+        expectedError: /status of 400/,
         async run({capture, findField, findText, logins, pressButton, submitSignIn, translate}) {
             await capture('sign_in_empty');
             await pressButton(translate('signIn.submit'));

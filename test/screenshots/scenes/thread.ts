@@ -1,11 +1,12 @@
-import {PORTS} from '@dev/addresses';
 import {setMediaBehavior} from '@dev/stand_in/client';
+import {readSample} from '@dev/stand_in/samples';
 import {buildMessagePreview} from '@domain/message';
 
+import {storeCustomerFile} from '../../factories/attachment_thread';
 import {buildMessage} from '../../factories/documents';
-import {createLogin, PASSWORD} from '../../factories/login';
 import {appendMessages, createThread} from '../../factories/thread';
 import {createWorkspace, updateDocument} from '../../factories/workspace';
+import {signInAs, stallListeners} from '../scene_actions';
 
 const CUSTOMER_NAME = 'Noura Al-Salem';
 const LONG_PRESS_MS = 900;
@@ -35,12 +36,10 @@ function listSmallTalk(agent, count) {
 }
 
 /** These scenes add messages, so each has a workspace of its own. */
-async function signInWithThread({language, signIn}, listMessages) {
+async function signInWithThread(preview, listMessages) {
     const workspace = await createWorkspace();
-    const {conversation} = await createThread(workspace, listMessages(workspace));
-    await updateDocument(workspace, 'agents', workspace.agent.id, {language});
-    await createLogin(workspace.agent);
-    await signIn({address: workspace.address, email: workspace.agent.email, password: PASSWORD});
+    const {conversation} = await createThread(workspace, await listMessages(workspace));
+    await signInAs(preview, workspace, workspace.agent);
     return {workspace, conversation};
 }
 
@@ -58,10 +57,14 @@ function defineThreadScene(listMessages, run) {
 
 export const SCENES = {
     seeded: {
-        async run({capture, page, pressButton}) {
+        async run({capture, page, pressButton, translate}) {
             await pressButton(CUSTOMER_NAME);
             await page.getByTestId('thread.list').locator('img').first().waitFor();
             await capture('thread_conversation');
+            await pressButton(translate('common.back'));
+            await pressButton('أحمد القحطاني');
+            await page.getByTestId('thread.list').waitFor();
+            await capture('thread_arabic_conversation');
         },
     },
     text: defineThreadScene(
@@ -103,6 +106,17 @@ export const SCENES = {
             buildEvent(supervisor, {type: 'status_changed', status: 'snoozed', snoozed_until: Date.now() + MINUTE_MS}),
         ],
         ({capture}) => capture('thread_content'),
+    ),
+    sticker: defineThreadScene(
+        async (workspace) => [
+            {body: 'This is the one I meant'},
+            {...(await storeCustomerFile(workspace, await readSample('armchair'))), content: {type: 'sticker'}},
+            {body: '', content: {type: 'sticker'}},
+        ],
+        async ({capture, page}) => {
+            await page.getByTestId('thread.list').locator('img').first().waitFor();
+            await capture('thread_sticker');
+        },
     ),
     delivery: defineThreadScene(
         ({agent}) => [
@@ -153,7 +167,7 @@ export const SCENES = {
             await capture('thread_empty');
             await preview.openTab('team');
             await findText('Huda Zayed').waitFor();
-            await page.route(`**:${PORTS.firestore}/**`, () => undefined);
+            await stallListeners(page);
             await pressButton('Huda Zayed');
             await capture('thread_loading');
             await setOffline(true);
@@ -168,7 +182,7 @@ export const SCENES = {
             await capture('thread_member_chat');
         },
     },
-    new_member: {
+    newMember: {
         login: null,
         async run(preview) {
             const {capture, findText, openTab, pressButton, translate} = preview;
