@@ -30,6 +30,7 @@ const useStyles = createStylesHook(({colors}) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 6,
+        paddingHorizontal: 10,
         borderWidth: 1,
         borderRadius: HEIGHT / 2,
         borderColor: colors.divider,
@@ -50,7 +51,7 @@ export function Chip({label, onPress, accessibilityLabel, isSelected, isSmall, i
             aria-label={accessibilityLabel ?? label}
             hitSlop={{top: getHitSlop(minHeight), bottom: getHitSlop(minHeight)}}
             onPress={onPress}
-            style={[styles.chip, isSelected && styles.selected, {minHeight, paddingHorizontal: isSmall ? 10 : 12}]}
+            style={[styles.chip, isSelected && styles.selected, {minHeight}]}
         >
             {icon ? <Icon name={icon} size={16} color={color} /> : leading}
             <Text

@@ -24,6 +24,8 @@ type Props = {
     isDisabled?: boolean;
 };
 
+const ICON_SIZE = 22;
+
 const styles = StyleSheet.create({
     row: {
         minHeight: 48,
@@ -33,6 +35,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 6,
     },
+    leading: {minWidth: ICON_SIZE, alignItems: 'center'},
+    describedTexts: {paddingVertical: 3},
     texts: {flexGrow: 1, flexShrink: 1},
     value: {flexShrink: 1, maxWidth: '62%'},
     chevron: {marginStart: -6, marginEnd: -4},
@@ -44,8 +48,9 @@ export function OptionRow(props: Props) {
     const {isSelected, selectionRole = 'radio', isDestructive, isDisabled} = props;
     const content = (
         <>
-            {icon ? <Icon name={icon} size={22} color={isDestructive ? 'error' : 'secondaryText'} /> : leading}
-            <View style={styles.texts}>
+            {icon ? <Icon name={icon} size={ICON_SIZE} color={isDestructive ? 'error' : 'secondaryText'} /> : null}
+            {leading && !icon ? <View style={styles.leading}>{leading}</View> : null}
+            <View style={[styles.texts, description ? styles.describedTexts : null]}>
                 <Text color={isDestructive ? 'error' : 'title'} direction='content'>
                     {label}
                 </Text>
@@ -61,7 +66,7 @@ export function OptionRow(props: Props) {
                 </Text>
             ) : null}
             {trailing}
-            {isSelected ? <Icon name='check' size={22} color='link' /> : null}
+            {isSelected ? <Icon name='check' size={ICON_SIZE} color='link' /> : null}
             {hasChevron ? (
                 <View style={styles.chevron}>
                     <Icon name='chevron-right' size={20} color='outline' />

@@ -16,7 +16,12 @@ import {Touchable} from './touchable';
 
 const useStyles = createStylesHook(({colors}) => ({
     fill: {flex: 1},
-    background: {borderRadius: RADII.sheet, backgroundColor: colors.surface, pointerEvents: 'none'},
+    background: {
+        borderTopStartRadius: RADII.sheet,
+        borderTopEndRadius: RADII.sheet,
+        backgroundColor: colors.surface,
+        pointerEvents: 'none',
+    },
     handle: {alignItems: 'center', paddingTop: 8},
     indicator: {width: 40, height: 4, borderRadius: 2, backgroundColor: colors.divider},
 }));

@@ -57,6 +57,12 @@ export function formatDayAndTime(time: number, now: number, locale: Locale): str
     return `${formatDay(time, now, locale)} ${formatClockTime(time)}`;
 }
 
+/** `tomorrow 09:00` or `17 Jan 09:00`, to follow "until". */
+export function formatWakeTime(time: number, now: number, locale: Locale): string {
+    const text = formatDayAndTime(time, now, locale);
+    return Math.abs(differenceInCalendarDays(now, time)) <= 1 ? text.toLowerCase() : text;
+}
+
 /** `11 Jan 09:00`, for a record whose meaning must not depend on the day it is read. */
 export function formatDateAndTime(time: number, {language}: Locale): string {
     return `${formatDate(time, 'dayAndMonth', language)} ${formatClockTime(time)}`;

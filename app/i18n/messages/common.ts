@@ -18,7 +18,7 @@ export const common = {
     undo: {en: 'Undo', ar: 'تراجع'},
     you: {en: 'You', ar: 'أنت'},
     today: {en: 'Today', ar: 'اليوم'},
-    tomorrow: {en: 'Tomorrow', ar: 'غدًا'},
+    tomorrow: {en: 'Tomorrow', ar: 'الغد'},
     yesterday: {en: 'Yesterday', ar: 'أمس'},
     extension: {en: 'Ext. %{extension}', ar: 'تحويلة %{extension}'},
     offline: {en: "You're offline. Showing what was saved.", ar: 'لا يوجد اتصال. تُعرض آخر بيانات محفوظة.'},

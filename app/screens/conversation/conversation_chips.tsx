@@ -11,7 +11,7 @@ import {useKeyboardHeight} from '@components/keyboard/keyboard_height';
 import {PRIORITY_COLORS, STATUS_COLORS} from '@components/model_icons';
 import type {Conversation} from '@domain/conversation';
 import {getFirstName} from '@domain/person_name';
-import {formatDayAndTime} from '@i18n/format_time';
+import {formatWakeTime} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 import type {ConversationSheetPage} from '@screens/shared/conversation_sheets/conversation_sheet';
 import {useConversationDetails} from '@screens/shared/conversation_sheets/use_conversation_details';
@@ -39,7 +39,7 @@ function StatusChip({conversation: {status, snoozed_until: wakeTime}, onOpenPage
     const label =
         wakeTime === null
             ? locale.translate(`status.${status}`)
-            : locale.translate('conversation.snoozedChip', {time: formatDayAndTime(wakeTime, now, locale)});
+            : locale.translate('conversation.snoozedChip', {time: formatWakeTime(wakeTime, now, locale)});
     return (
         <Chip
             isSmall

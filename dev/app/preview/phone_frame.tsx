@@ -15,10 +15,12 @@ const SMALL_PHONE = {insets: {top: 24, bottom: 16, left: 0, right: 0}, keyboardH
 const LARGE_PHONE = {insets: {top: 54, bottom: 34, left: 0, right: 0}, keyboardHeight: 320};
 const LARGE_PHONE_MIN_HEIGHT = 700;
 
+// `clip` stops the browser from scrolling a sheet's container to reveal a control while the sheet slides in.
 // The last two rules do what a phone does by itself: swap the alignment of text, but not of inputs, in Arabic.
 const PREVIEW_CSS = `
     body {display: flex; align-items: center; justify-content: center; background: #dfe3ea}
     #root {flex: none; width: 100%; max-width: ${MAX_SIZE.width}px; max-height: ${MAX_SIZE.height}px; overflow: clip}
+    [style*='overflow: hidden'] {overflow: clip !important}
     * {scrollbar-width: none}
     input:focus, textarea:focus {outline: none}
     #phone:has([data-testid='call.screen'], [data-testid='call.bar']) #status_bar * {color: #fff !important}

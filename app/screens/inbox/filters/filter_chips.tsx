@@ -16,7 +16,7 @@ type Props<Value> = {
 
 const styles = StyleSheet.create({
     section: {marginTop: -4},
-    chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: GUTTER},
+    chips: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, columnGap: 6, paddingHorizontal: GUTTER},
 });
 
 export function FilterChips<Value extends string>({title, options, selection, onChange}: Props<Value>) {

@@ -72,7 +72,7 @@ describe('buildRowContent', () => {
     it('gives the wake time of a snoozed conversation', () => {
         const {statusText} = buildContent({status: 'snoozed', snoozed_until: new Date(2027, 0, 11, 9).getTime()});
 
-        expect(statusText).toBe('Until Tomorrow 09:00');
+        expect(statusText).toBe('Until tomorrow 09:00');
     });
 
     it.each([

@@ -3,7 +3,7 @@ import type {Conversation} from '@domain/conversation';
 import type {Delivery, MessageKind, MessagePreview} from '@domain/message';
 import type {Label, Team} from '@domain/workspace';
 import {formatMessagePreview} from '@i18n/format_preview';
-import {formatDayAndTime, formatRowTime} from '@i18n/format_time';
+import {formatRowTime, formatWakeTime} from '@i18n/format_time';
 import type {Locale} from '@i18n/locale';
 import {hasContent, type Draft} from '@outbox/drafts';
 import {getThreadKey, isUnsent, type OutboxMessage} from '@outbox/outbox_message';
@@ -94,7 +94,7 @@ export function buildRowContent(sources: RowSources, locale: Locale) {
         statusText:
             snoozedUntil === null
                 ? statusText
-                : locale.translate('conversation.snoozedChip', {time: formatDayAndTime(snoozedUntil, now, locale)}),
+                : locale.translate('conversation.snoozedChip', {time: formatWakeTime(snoozedUntil, now, locale)}),
         assignee,
         team: conversation.assignee_agent_id === null ? team : undefined,
         labels: conversation.label_ids.flatMap((id) => labelsById.get(id) ?? []),

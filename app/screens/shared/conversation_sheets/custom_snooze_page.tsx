@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@components/button';
 import {InlineError} from '@components/inline_error';
-import {formatDayAndTime} from '@i18n/format_time';
+import {formatWakeTime} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 import {useServices} from '@services/services_context';
 import {useWorkspace} from '@session/session_context';
@@ -41,7 +41,7 @@ export function CustomSnoozePage({conversation, onClose}: PageProps) {
                 {isInPast ? <InlineError message={locale.translate('errors.invalid_snooze_time')} /> : null}
                 <Button
                     label={locale.translate('conversation.snoozeUntil', {
-                        time: formatDayAndTime(wakeTime, now, locale),
+                        time: formatWakeTime(wakeTime, now, locale),
                     })}
                     isDisabled={isInPast}
                     onPress={() => snoozeUntil(wakeTime)}

@@ -1,5 +1,5 @@
 import {useChangeConversation} from '@actions/use_change_conversation';
-import {formatDayAndTime} from '@i18n/format_time';
+import {formatWakeTime} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 
 import type {PageProps} from './page_props';
@@ -9,7 +9,7 @@ export function useSnooze({conversation, onClose}: PageProps): (wakeTime: number
     const changeConversation = useChangeConversation();
     const locale = useLocale();
     return (wakeTime) => {
-        const time = formatDayAndTime(wakeTime, Date.now(), locale);
+        const time = formatWakeTime(wakeTime, Date.now(), locale);
         changeConversation(conversation, [{type: 'snooze', value: wakeTime}], {
             undoMessage: locale.translate('conversation.snoozedUntil', {time}),
         });
