@@ -6,7 +6,7 @@ import {getMediaUrl, setMediaBehavior} from '@dev/stand_in/client';
 import {MAX_ATTACHMENT_BYTES} from '@domain/limits';
 import {waitForDeliveries} from '@test/app/composer_actions';
 import {launchConversation} from '@test/app/conversation_actions';
-import {pressButton} from '@test/app/user_actions';
+import {pressButton, pressByRole} from '@test/app/user_actions';
 import {storeCustomerFile} from '@test/factories/attachment_thread';
 import {buildLocalFile} from '@test/factories/local_file';
 import {createWorkspace, getMessages, updateDocument} from '@test/factories/workspace';
@@ -155,6 +155,27 @@ describe('recording', () => {
         await holdRecordButton(media);
 
         phoneLine.receiveCall('0500000001');
+
+        await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
+    });
+
+    it('withdraws the offer to record hands-free when the mode changes', async () => {
+        await launchWithFiles();
+        act(() => getByGestureTestId('media.record.tap').handlers.onStart());
+        await screen.findByText('Record hands-free');
+
+        await pressByRole('radio', 'Note');
+
+        await waitFor(() => expect(screen.queryByText('Record hands-free')).not.toBeOnTheScreen());
+    });
+
+    it('discards a recording that began as a note when the mode changes to Reply', async () => {
+        const {media} = await launchWithFiles();
+        await pressByRole('radio', 'Note');
+        const replyOption = screen.getByRole('radio', {name: 'Reply'});
+        await holdRecordButton(media);
+
+        fireEvent.press(replyOption);
 
         await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
     });

@@ -2,7 +2,6 @@ import {useCallback, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {useSaveAttachment} from '@actions/use_draft_attachments';
-import {useShowToast} from '@components/toast/toast_store';
 import type {AttachmentMetadata} from '@domain/attachment';
 import type {Destination} from '@domain/message_limits';
 import {useLocale} from '@i18n/locale_context';
@@ -12,6 +11,7 @@ import {playLightHaptic} from '@utils/haptics';
 import {useCallGuard} from './use_call_guard';
 import {useOnBlur} from './use_on_blur';
 import {usePlayback} from './use_playback';
+import {useShowToastUntilBlur} from './use_show_toast_until_blur';
 import {createVoiceCapture} from './voice_capture';
 
 export type VoiceRecordingOptions = {
@@ -23,7 +23,7 @@ export type VoiceRecordingOptions = {
 export function useVoiceRecording({destination, onRecorded}: VoiceRecordingOptions) {
     const {services, reportError} = useSession();
     const {translate} = useLocale();
-    const showToast = useShowToast();
+    const showToast = useShowToastUntilBlur();
     const playback = usePlayback();
     const saveAttachment = useSaveAttachment();
     const [capture] = useState(() => createVoiceCapture(services.media.recorder));

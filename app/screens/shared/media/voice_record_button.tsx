@@ -41,7 +41,7 @@ export function VoiceRecordButton(options: VoiceRecordingOptions) {
                 recording.discardRecording();
             }
         });
-    const tap = Gesture.Tap().runOnJS(true).onStart(recording.showHint);
+    const tap = Gesture.Tap().withTestId('media.record.tap').runOnJS(true).onStart(recording.showHint);
 
     return (
         <>
