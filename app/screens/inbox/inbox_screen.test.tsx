@@ -86,6 +86,7 @@ describe('sorting and filtering', () => {
         await pressByRole('switch', /^Mentions me/);
         await pressButton(/^Label/);
         await pressByRole('checkbox', 'Returns');
+        await pressButton('Show conversations');
 
         await expectRowNames(['Noura']);
     });
