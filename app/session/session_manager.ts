@@ -3,7 +3,8 @@ import {createStore} from 'zustand';
 
 import {DomainError, getErrorCode, type ErrorCode} from '@domain/errors';
 import type {AppServices, FirebaseConnection} from '@services/app_services';
-import {createDeviceStorage, type DeviceStorage} from '@storage/device_storage';
+import {CACHE_PREFIX, createDeviceStorage, type DeviceStorage} from '@storage/device_storage';
+import {rejectOnTimeout} from '@utils/reject_on_timeout';
 
 import {openAccountSession, type AccountSession} from './account_session';
 import {assertOnline, authenticate, verifySavedSession, type Credentials} from './authentication';
@@ -15,6 +16,8 @@ type SessionState = SavedAccounts & {session: AccountSession | null};
 export type SessionManager = Awaited<ReturnType<typeof loadSessionManager>>;
 
 const STORAGE_NAME = 'accounts';
+/** The SDK's own timeout is 60 s, by which time the user has resumed work under the active account. */
+const SWITCH_TIMEOUT_MS = 20_000;
 const REJECTED_SESSION_CODES: ErrorCode[] = ['session_expired', 'account_disabled', 'permission_denied'];
 
 /** Restores the active account from the device without waiting for the network. */
@@ -35,6 +38,14 @@ export async function loadSessionManager(
         const connection = connectionsByAppName.get(appName) ?? services.connectFirebase(appName, config);
         connectionsByAppName.set(appName, connection);
         return connection;
+    }
+
+    /** The active session's own instance, so that destroying it also stops that session's writes. */
+    function getAccountStorage(accountId: string): DeviceStorage {
+        const {session} = store.getState();
+        return session?.accountId === accountId
+            ? session.storage
+            : createDeviceStorage(services.keyValueStore, accountId);
     }
 
     function updateState(changes: Partial<SessionState>): Promise<void> {
@@ -81,15 +92,20 @@ export async function loadSessionManager(
         }
     }
 
-    /** Keeps the account's drafts and queued messages. Does nothing if the account has signed in again since. */
+    /** Deletes cached data, and keeps drafts and queued messages. Does nothing if the account has signed in again. */
     async function expireAccount({id, app_name: appName}: SavedAccount): Promise<void> {
         const account = findAccount(id);
         if (account?.app_name !== appName || account.is_expired) {
             return;
         }
         const {session} = store.getState();
+        const accountStorage = getAccountStorage(id);
         await saveAccount({...account, is_expired: true}, {session: session?.accountId === id ? null : session});
-        await signOut(getConnection(account).auth);
+        await Promise.all([
+            signOut(getConnection(account).auth),
+            accountStorage.destroy(CACHE_PREFIX),
+            services.media.clearCache(),
+        ]);
     }
 
     /** Verifies the saved session first. If that fails it rejects, and the active account stays as it was. */
@@ -100,7 +116,10 @@ export async function loadSessionManager(
         }
         assertOnline(services);
         try {
-            const documents = await verifySavedSession(getConnection(account), account);
+            const documents = await rejectOnTimeout(
+                verifySavedSession(getConnection(account), account),
+                SWITCH_TIMEOUT_MS,
+            );
             // Another switch or a new sign-in can activate the account during the verification.
             if (store.getState().session?.accountId !== accountId) {
                 await activateAccount({...account, ...documents});
@@ -115,14 +134,13 @@ export async function loadSessionManager(
 
     /** Deletes the account's token and everything that it stored on the device. */
     async function removeAccount(account: SavedAccount): Promise<void> {
-        const {accounts, active_account_id: activeAccountId, session} = store.getState();
+        const {accounts, active_account_id: activeAccountId} = store.getState();
+        const accountStorage = getAccountStorage(account.id);
         const isActive = activeAccountId === account.id;
         await updateState({
             accounts: accounts.filter(({id}) => id !== account.id),
             ...(isActive && {active_account_id: null, session: null}),
         });
-        const accountStorage =
-            isActive && session ? session.storage : createDeviceStorage(services.keyValueStore, account.id);
         await Promise.all([
             signOut(getConnection(account).auth),
             accountStorage.destroy(),

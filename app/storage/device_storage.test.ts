@@ -39,3 +39,14 @@ it('ignores a write that arrives after it was destroyed', async () => {
 
     expect(await store.getAllKeys()).toEqual([]);
 });
+
+it('keeps the values outside a destroyed prefix', async () => {
+    const store = createMemoryKeyValueStore();
+    const storage = createDeviceStorage(store, 'account');
+    await storage.writeValue('cache/inbox', FORMAT, 'rows');
+
+    await storage.destroy('cache/');
+    await storage.writeValue('drafts/thread', FORMAT, 'text');
+
+    expect(await store.getAllKeys()).toEqual(['account/drafts/thread']);
+});

@@ -12,6 +12,8 @@ export type StorageFormat<Data> = {
 
 export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
 
+/** Holds the copy of server data, as opposed to what the user wrote. */
+export const CACHE_PREFIX = 'cache/';
 const UNREADABLE_PREFIX = 'unreadable/';
 
 /** The first version of a format that `schema` describes. */
@@ -33,10 +35,10 @@ function parseStoredText<Data>(text: string, format: StorageFormat<Data>): Data 
 /** Keeps `{version, data}` values under `<scope>/<name>`. `scope` is an account's id, or `device`. */
 export function createDeviceStorage(store: KeyValueStore, scope: string) {
     const getKey = (name: string) => `${scope}/${name}`;
-    let isDestroyed = false;
+    const destroyedPrefixes: string[] = [];
 
     async function writeText(name: string, text: string): Promise<void> {
-        if (isDestroyed) {
+        if (destroyedPrefixes.some((prefix) => name.startsWith(prefix))) {
             return;
         }
         try {
@@ -93,10 +95,10 @@ export function createDeviceStorage(store: KeyValueStore, scope: string) {
             return writeText(name, JSON.stringify({version: format.version, data}));
         },
 
-        /** Removes every value of the scope, and ignores later writes from work that is still in flight. */
-        async destroy(): Promise<void> {
-            isDestroyed = true;
-            await removeValues(await listNames(''));
+        /** Removes every value under `prefix`, and ignores later writes there from work that is still in flight. */
+        async destroy(prefix = ''): Promise<void> {
+            destroyedPrefixes.push(prefix);
+            await removeValues(await listNames(prefix));
         },
     };
 }

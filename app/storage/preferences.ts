@@ -41,7 +41,7 @@ export async function loadPreferences(storage: DeviceStorage, onError: (error: u
     }));
 }
 
-export type PreferencesStore = Awaited<ReturnType<typeof loadPreferences>>;
+type PreferencesStore = Awaited<ReturnType<typeof loadPreferences>>;
 
 const [PreferencesContext, usePreferencesStore] = createRequiredContext<PreferencesStore>('PreferencesContext');
 

@@ -83,3 +83,8 @@ export async function createDevice(serviceOverrides = {}, serverPorts = undefine
     openDevices.push(device);
     return device;
 }
+
+/** Every value in the device's unencrypted storage. */
+export function getStoredText({services}) {
+    return [...services.keyValueStore.values.values()].join();
+}

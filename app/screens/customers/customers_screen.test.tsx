@@ -2,6 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {pressBackKey} from '@test/app/back_key';
 import {createContacts, launchCustomers, scrollToText} from '@test/app/customer_actions';
+import {getStoredText} from '@test/app/device';
 import {openTab, pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {getDocuments, updateDocument} from '@test/factories/workspace';
 
@@ -10,10 +11,6 @@ const PRIYA = {name: 'Priya Nair', phone: '+971550000017'};
 
 function buildNumberedContacts(count) {
     return Array.from({length: count}, (_, index) => ({name: `Buyer ${String(index + 1).padStart(3, '0')}`}));
-}
-
-function getStoredText(device) {
-    return [...device.services.keyValueStore.values.values()].join();
 }
 
 async function renameCustomer(currentName, newName) {

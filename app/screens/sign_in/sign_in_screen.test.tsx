@@ -3,11 +3,12 @@ import * as secureStore from 'expo-secure-store';
 
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '@dev/addresses';
 import {revokeSession, setAppState} from '@test/app/account_actions';
-import {createDevice} from '@test/app/device';
+import {createDevice, getStoredText} from '@test/app/device';
 import {launchSignedIn, pressButton, submitSignIn, typeIntoField} from '@test/app/user_actions';
 import {createLogin} from '@test/factories/login';
 import {createConversation, createWorkspace, updateDocument} from '@test/factories/workspace';
 import {startJsonServer} from '@test/server/loopback_server';
+import {waitUntil} from '@test/wait_until';
 
 async function launchSignIn(loginOverrides = {}) {
     const workspace = await createWorkspace();
@@ -123,7 +124,7 @@ describe('a session', () => {
         const device = await launchSignedIn(workspace, workspace.agent);
 
         const {refreshToken} = findSecureEntry(workspace.agent).user.stsTokenManager;
-        expect([...device.services.keyValueStore.values.values()].join()).not.toContain(refreshToken);
+        expect(getStoredText(device)).not.toContain(refreshToken);
     });
 
     it('survives a restart with no network', async () => {
@@ -169,5 +170,16 @@ describe('a session', () => {
         await updateDocument(workspace, 'agents', workspace.agent.id, {is_active: false});
 
         expect(await screen.findByLabelText('Email')).toHaveDisplayValue(workspace.agent.email);
+    });
+
+    it('leaves no customer data on the device when the agent is deactivated', async () => {
+        const workspace = await createWorkspace();
+        await createConversation(workspace, {assignee_agent_id: workspace.agent.id});
+        const device = await launchSignedIn(workspace, workspace.agent);
+        await waitUntil(() => expect(getStoredText(device)).toContain('Noura'));
+
+        await updateDocument(workspace, 'agents', workspace.agent.id, {is_active: false});
+
+        await waitUntil(() => expect(getStoredText(device)).not.toContain('Noura'));
     });
 });
