@@ -53,3 +53,16 @@ it.each([
     },
     SETUP_TIMEOUT_MS,
 );
+
+it(
+    'keeps the dial pad left-to-right in Arabic',
+    async () => {
+        const {findField, openTab, close} = await openSettings('ar');
+
+        await openTab('keypad');
+
+        expect(await getScreenHalf(findField('1'))).toBe('left');
+        await close();
+    },
+    SETUP_TIMEOUT_MS,
+);

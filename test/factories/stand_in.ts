@@ -1,4 +1,4 @@
-import {fetchChannelDeliveries, fetchPushNotifications, postCustomerEvent} from '@dev/stand_in/client';
+import {fetchChannelDeliveries, postCustomerEvent} from '@dev/stand_in/client';
 import {getCollection} from '@functions/collections';
 
 import {buildInboundMessage} from './documents';
@@ -21,8 +21,4 @@ export async function sendCustomerMessage(workspace, {channel = 'whatsapp', ...o
 /** Resolves to every call that the workspace's channels received, oldest first: `{channel, message, result}`. */
 export function getChannelDeliveries(workspace) {
     return fetchChannelDeliveries(workspace.workspaceId);
-}
-
-export function getPushNotifications(token) {
-    return fetchPushNotifications(token);
 }

@@ -1,8 +1,5 @@
-import {randomUUID} from 'node:crypto';
-
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {sendMemberMessage} from '@functions/member_messages/send_member_message';
 import {
     addAccount,
     assignNewConversation,
@@ -13,7 +10,7 @@ import {
     waitForShownNotifications,
 } from '@test/app/account_actions';
 import {launchSignedIn, pressButton, typeIntoField} from '@test/app/user_actions';
-import {invokeAs} from '@test/factories/server_context';
+import {sendAsColleague} from '@test/factories/member_message';
 import {sendCustomerMessage} from '@test/factories/stand_in';
 import {createConversation, createDocument, createWorkspace, getDocuments} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
@@ -48,14 +45,6 @@ function sendAsCustomer(workspace, conversation, body) {
     return sendCustomerMessage(workspace, {external_customer_id: conversation.external_customer_id, body});
 }
 
-function sendAsHuda(workspace, body) {
-    return invokeAs({...workspace, getCurrentTime: Date.now}, workspace.colleague, sendMemberMessage, {
-        client_id: randomUUID(),
-        to_id: workspace.agent.id,
-        body,
-    });
-}
-
 /** Stores an alert as the server does, but sends no push. */
 function createAlert(workspace, conversation, fields) {
     return createDocument(workspace, 'alerts', {agent_id: workspace.agent.id, subject_id: conversation.id, ...fields});
@@ -64,7 +53,7 @@ function createAlert(workspace, conversation, fields) {
 /** Resolves to whether a card matched `name` at any poll until Huda's later alert showed. */
 async function detectAlertBeforeNext(workspace, name) {
     let hasShown = false;
-    const nextAlert = sendAsHuda(workspace, 'Next alert');
+    const nextAlert = sendAsColleague(workspace, 'Next alert');
     await waitFor(() => {
         hasShown ||= screen.queryByRole('button', {name}) !== null;
         expect(screen.getByRole('button', {name: /^Team message/})).toBeOnTheScreen();
@@ -121,7 +110,7 @@ describe('an in-app alert', () => {
 
     it('opens a member chat, from which Back leads to Members', async () => {
         const {workspace} = await launchAsOmar();
-        await sendAsHuda(workspace, 'Can you take this one?');
+        await sendAsColleague(workspace, 'Can you take this one?');
 
         await pressButton('Team message, Huda Zayed, Can you take this one?');
 
@@ -179,7 +168,7 @@ describe('a tap on a push', () => {
     it('starts the app in a member chat', async () => {
         const {workspace, device} = await launchAsOmar();
         await device.killApp();
-        await sendAsHuda(workspace, 'Can you take this one?');
+        await sendAsColleague(workspace, 'Can you take this one?');
         const [notification] = await waitForShownNotifications(device);
 
         device.push.tapNotification(notification);

@@ -1,9 +1,10 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
     addAccount,
     findActiveAccount,
     openAccounts,
+    openSettings,
     revokeSession,
     signOut,
     switchAccount,
@@ -80,6 +81,22 @@ describe('Accounts', () => {
         await addAccount(secondWorkspace, secondWorkspace.agent);
 
         expect(screen.queryByText('Noura Al-Salem', {includeHiddenElements: true})).toBeNull();
+    });
+
+    it("does not show the previous account's late error after a switch", async () => {
+        const workspace = await createWorkspace();
+        const device = await launchSignedIn(workspace, workspace.agent);
+        let rejectRequest;
+        device.services.push.openSettings = () => new Promise((_resolve, reject) => (rejectRequest = reject));
+        device.push.denyPermission();
+        await openSettings();
+        await pressButton('Open settings');
+        await pressButton('Back');
+        await addAccount(workspace, workspace.colleague);
+
+        await act(async () => rejectRequest(new Error('request failed')));
+
+        expect(screen.queryByRole('alert')).toBeNull();
     });
 
     it('keeps the active account when adding another fails', async () => {

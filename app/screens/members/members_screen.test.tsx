@@ -1,11 +1,8 @@
-import {randomUUID} from 'node:crypto';
-
 import {screen} from '@testing-library/react-native';
 
-import {sendMemberMessage} from '@functions/member_messages/send_member_message';
 import {pressBackKey} from '@test/app/back_key';
 import {launchSignedIn, openTab, pressButton, typeIntoField} from '@test/app/user_actions';
-import {invokeAs} from '@test/factories/server_context';
+import {sendAsColleague} from '@test/factories/member_message';
 import {createWorkspace, updateDocument} from '@test/factories/workspace';
 
 async function launchMembers(role = 'agent') {
@@ -14,11 +11,6 @@ async function launchMembers(role = 'agent') {
     await openTab('Team');
     await screen.findByText('3 of 3 online');
     return workspace;
-}
-
-function sendFromColleague(workspace, body) {
-    const request = {client_id: randomUUID(), to_id: workspace.agent.id, body};
-    return invokeAs({...workspace, getCurrentTime: Date.now}, workspace.colleague, sendMemberMessage, request);
 }
 
 describe('Members', () => {
@@ -34,8 +26,8 @@ describe('Members', () => {
     it('shows the last message and the unread count on the row and on the tab', async () => {
         const workspace = await launchMembers();
 
-        await sendFromColleague(workspace, 'Are you in today?');
-        await sendFromColleague(workspace, 'Can you take the quote?');
+        await sendAsColleague(workspace, 'Are you in today?');
+        await sendAsColleague(workspace, 'Can you take the quote?');
 
         expect(await screen.findByRole('tab', {name: 'Team, 2 unread'})).toBeOnTheScreen();
         expect(screen.getByLabelText(/^Huda Zayed, Online, 2 unread, Can you take the quote\?/)).toBeOnTheScreen();
@@ -43,7 +35,7 @@ describe('Members', () => {
 
     it('clears the badge when the chat is opened', async () => {
         const workspace = await launchMembers();
-        await sendFromColleague(workspace, 'Are you in today?');
+        await sendAsColleague(workspace, 'Are you in today?');
         await screen.findByRole('tab', {name: 'Team, 1 unread'});
 
         await pressButton(/^Huda Zayed, Online/);

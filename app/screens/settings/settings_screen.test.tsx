@@ -107,6 +107,18 @@ describe('Settings', () => {
         expect(await screen.findByLabelText('الرسالة')).toHaveDisplayValue('One moment');
     });
 
+    it('gives the server the language in which to word pushes', async () => {
+        const {workspace, agent} = await launchAs();
+        await openSettings();
+
+        await pressButton(/^Language/);
+        await pressByRole('radio', 'العربية');
+
+        await waitUntil(async () =>
+            expect(await getDocument(workspace, 'agents', agent.id)).toMatchObject({language: 'ar'}),
+        );
+    });
+
     it('removes the permission banner when the user returns with the permission granted', async () => {
         const {device} = await launchAs();
         device.push.denyPermission();
