@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24},
     illustration: {marginBottom: 16},
     body: {maxWidth: 320},
-    action: {marginTop: 12},
+    action: {minWidth: 140, marginTop: 12},
 });
 
 /** Fills its parent with an empty, error or no-access state. */

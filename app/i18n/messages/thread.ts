@@ -57,7 +57,7 @@ export const thread = {
     deactivated: {en: 'Deactivated', ar: 'حساب معطّل'},
 
     byActor: {en: '%{actor} %{action}', ar: '%{action} بواسطة %{actor}'},
-    byYou: {en: 'You %{action}', ar: '%{action} بواسطتك'},
+    byYou: {en: 'You %{action}', ar: 'قمت ب%{action}'},
     statusOpen: {en: 'reopened the conversation', ar: 'إعادة فتح المحادثة'},
     statusPending: {en: 'marked the conversation as pending', ar: 'تعليق المحادثة'},
     statusSnoozed: {en: 'snoozed the conversation until %{time}', ar: 'تأجيل المحادثة حتى %{time}'},

@@ -106,6 +106,7 @@ export const SCENES = {
         },
     },
     attach: {
+        expectedError: /status of 503/,
         login: null,
         async run(preview) {
             const {capture, findText, pressButton, translate} = preview;

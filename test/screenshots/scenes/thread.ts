@@ -43,8 +43,9 @@ async function signInWithThread(preview, listMessages) {
     return {workspace, conversation};
 }
 
-function defineThreadScene(listMessages, run) {
+function defineThreadScene(listMessages, run, expectedError) {
     return {
+        expectedError,
         login: null,
         async run(preview) {
             const thread = await signInWithThread(preview, listMessages);
@@ -61,7 +62,7 @@ export const SCENES = {
             await pressButton(CUSTOMER_NAME);
             await page.getByTestId('thread.list').locator('img').first().waitFor();
             await capture('thread_conversation');
-            await pressButton(translate('common.back'));
+            await pressButton(new RegExp(`^${translate('common.back')}$`));
             await pressButton('أحمد القحطاني');
             await page.getByTestId('thread.list').waitFor();
             await capture('thread_arabic_conversation');
@@ -141,6 +142,7 @@ export const SCENES = {
             await page.getByRole('textbox').last().blur();
             await capture('thread_delivery');
         },
+        /status of 503/,
     ),
     scrolling: defineThreadScene(
         ({agent}) => [QUESTION, ...listSmallTalk(agent, 104), buildReply(agent, 'Of course.', {quote: QUOTE})],
