@@ -12,11 +12,11 @@ import {useMessageContext} from './message_context';
 import {getMessageActions, type ThreadMessage} from './thread_message';
 
 const styles = StyleSheet.create({
-    problem: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -6},
+    problem: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10, marginVertical: -6},
     reason: {flexDirection: 'row', flexShrink: 1, gap: 5, paddingVertical: 10},
     icon: {paddingTop: 2},
     reasonText: {flexShrink: 1},
-    actions: {flexDirection: 'row', gap: 6},
+    actions: {flexDirection: 'row', gap: 8},
     action: {minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},
 });
 
