@@ -1,8 +1,6 @@
-import {StyleSheet, View} from 'react-native';
-
-const styles = StyleSheet.create({dot: {width: 8, height: 8, borderRadius: 4}});
+import {View} from 'react-native';
 
 /** `color` is a colour value, such as a label's. */
-export function ColorDot({color}: {color: string}) {
-    return <View style={[styles.dot, {backgroundColor: color}]} />;
+export function ColorDot({color, size = 8}: {color: string; size?: number}) {
+    return <View style={{width: size, height: size, borderRadius: size / 2, backgroundColor: color}} />;
 }

@@ -4,15 +4,18 @@ import {useTheme} from '@theme/theme_context';
 
 import {Icon, type IconName} from './icon';
 
+type Props = {icon: IconName; size?: number; isError?: boolean};
+
 const styles = StyleSheet.create({
-    circle: {width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center'},
+    circle: {alignItems: 'center', justifyContent: 'center'},
 });
 
-/** Leads a `ListRow` that has no avatar. */
-export function IconCircle({icon, isError}: {icon: IconName; isError?: boolean}) {
+/** Leads a row that has no avatar. */
+export function IconCircle({icon, size = 40, isError}: Props) {
     const {colors} = useTheme();
+    const backgroundColor = isError ? colors.errorTint : colors.fill;
     return (
-        <View style={[styles.circle, {backgroundColor: isError ? colors.errorTint : colors.fill}]}>
+        <View style={[styles.circle, {width: size, height: size, borderRadius: size / 2, backgroundColor}]}>
             <Icon name={icon} size={20} color={isError ? 'error' : 'text'} />
         </View>
     );

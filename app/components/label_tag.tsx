@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {Label} from '@domain/workspace';
 import {RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {ColorDot} from './color_dot';
 import {Text} from './text';
@@ -26,7 +27,14 @@ export function LabelTag({label}: {label: Label}) {
     return (
         <View style={styles.tag}>
             <ColorDot color={label.color} />
-            <Text size={12} weight='medium' direction='content' numberOfLines={1} style={styles.title}>
+            <Text
+                size={12}
+                weight='medium'
+                direction='content'
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                style={styles.title}
+            >
                 {label.title}
             </Text>
         </View>

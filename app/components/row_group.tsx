@@ -10,6 +10,7 @@ type Props = {
     children: ReactNode;
     /** The default aligns the dividers with the label of an `OptionRow` that has an icon. */
     dividerInset?: number;
+    dividerEndInset?: number;
 };
 
 const useStyles = createStylesHook(({colors}) => ({
@@ -17,12 +18,12 @@ const useStyles = createStylesHook(({colors}) => ({
 }));
 
 /** Puts a divider between its children. */
-export function RowGroup({children, dividerInset = 50}: Props) {
+export function RowGroup({children, dividerInset = 50, dividerEndInset = GUTTER}: Props) {
     return Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
             <Fragment key={child.key}>
-                {index > 0 ? <Divider inset={dividerInset} /> : null}
+                {index > 0 ? <Divider inset={dividerInset} endInset={dividerEndInset} /> : null}
                 {child}
             </Fragment>
         ));
@@ -32,7 +33,7 @@ export function RowGroup({children, dividerInset = 50}: Props) {
 export function Card(props: Props) {
     return (
         <View style={useStyles().card}>
-            <RowGroup {...props} />
+            <RowGroup dividerEndInset={0} {...props} />
         </View>
     );
 }

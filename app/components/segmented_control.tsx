@@ -26,6 +26,7 @@ const useStyles = createStylesHook(({colors}) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 6,
+        paddingHorizontal: 2,
         borderRadius: RADII.field - 2,
     },
     selected: {backgroundColor: colors.selectedSegment, boxShadow: `0 1px 2px ${colors.shadow}`},
@@ -53,6 +54,7 @@ export function SegmentedControl<Value extends string>({segments, selectedValue,
                             weight={isSelected ? 'semibold' : 'medium'}
                             color={isSelected ? 'title' : 'text'}
                             numberOfLines={1}
+                            adjustsFontSizeToFit
                             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                             style={styles.label}
                         >

@@ -1,4 +1,5 @@
 import {OptionRow} from '@components/option_row';
+import {RowGroup} from '@components/row_group';
 import {Sheet} from '@components/sheet';
 import {useLocale} from '@i18n/locale_context';
 import {INBOX_SORTS, type InboxSort} from '@queries/inbox/inbox_view';
@@ -11,19 +12,21 @@ export function SortSheet({isOpen, selectedSort, onSelect, onClose}: Props) {
     const {translate} = useLocale();
     return (
         <Sheet isOpen={isOpen} title={translate('inbox.sort')} onClose={onClose}>
-            {INBOX_SORTS.map((sort) => (
-                <OptionRow
-                    key={sort}
-                    icon={SORT_ICONS[sort]}
-                    label={translate(`inbox.${sort}`)}
-                    description={translate(`inbox.${sort}Description`)}
-                    isSelected={sort === selectedSort}
-                    onPress={() => {
-                        onSelect(sort);
-                        onClose();
-                    }}
-                />
-            ))}
+            <RowGroup>
+                {INBOX_SORTS.map((sort) => (
+                    <OptionRow
+                        key={sort}
+                        icon={SORT_ICONS[sort]}
+                        label={translate(`inbox.${sort}`)}
+                        description={translate(`inbox.${sort}Description`)}
+                        isSelected={sort === selectedSort}
+                        onPress={() => {
+                            onSelect(sort);
+                            onClose();
+                        }}
+                    />
+                ))}
+            </RowGroup>
         </Sheet>
     );
 }

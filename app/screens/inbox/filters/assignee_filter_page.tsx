@@ -1,4 +1,5 @@
 import {Avatar} from '@components/avatar';
+import {IconCircle} from '@components/icon_circle';
 import {OptionRow} from '@components/option_row';
 import {SectionTitle} from '@components/section_title';
 import {hasCustomerAccess} from '@domain/permissions';
@@ -9,6 +10,8 @@ import {sortByName} from '@utils/sort_by_name';
 
 import type {FilterPageProps} from './filter_page_props';
 
+const AVATAR_SIZE = 32;
+
 export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
     const {translate} = useLocale();
     const {teamId, colleagueId} = view.filters;
@@ -18,7 +21,7 @@ export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
     return (
         <>
             <OptionRow
-                icon='account-outline'
+                leading={<IconCircle icon='account-outline' size={AVATAR_SIZE} />}
                 label={translate('inbox.anyAssignee')}
                 isSelected={teamId === null && !colleagues.some(({id}) => id === colleagueId)}
                 onPress={() => onChangeFilters({teamId: null, colleagueId: null})}
@@ -27,7 +30,7 @@ export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
             {teams.map(({id, name}) => (
                 <OptionRow
                     key={id}
-                    icon='account-multiple-outline'
+                    leading={<IconCircle icon='account-group-outline' size={AVATAR_SIZE} />}
                     label={name}
                     isSelected={id === teamId}
                     onPress={() => onChangeFilters({teamId: id, colleagueId: null})}
@@ -37,7 +40,7 @@ export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
             {colleagues.map(({id, name, avatar_url: avatarUrl, availability}) => (
                 <OptionRow
                     key={id}
-                    leading={<Avatar name={name} imageUrl={avatarUrl} availability={availability} size={32} />}
+                    leading={<Avatar name={name} imageUrl={avatarUrl} availability={availability} size={AVATAR_SIZE} />}
                     label={name}
                     isSelected={id === colleagueId}
                     onPress={() => onChangeFilters({teamId: null, colleagueId: id})}

@@ -1,5 +1,6 @@
 import {ColorDot} from '@components/color_dot';
 import {OptionRow} from '@components/option_row';
+import {RowGroup} from '@components/row_group';
 import {useLocale} from '@i18n/locale_context';
 import {useWorkspaceList} from '@queries/workspace_lists';
 import {sortByName} from '@utils/sort_by_name';
@@ -19,14 +20,18 @@ export function LabelFilterPage({view: {filters}, onChangeFilters}: FilterPagePr
             />
         );
     }
-    return labels.map(({id, title, color}) => (
-        <OptionRow
-            key={id}
-            label={title}
-            leading={<ColorDot color={color} />}
-            selectionRole='checkbox'
-            isSelected={filters.labelIds.includes(id)}
-            onPress={() => onChangeFilters({labelIds: toggleValue(filters.labelIds, id)})}
-        />
-    ));
+    return (
+        <RowGroup>
+            {labels.map(({id, title, color}) => (
+                <OptionRow
+                    key={id}
+                    label={title}
+                    leading={<ColorDot color={color} size={12} />}
+                    selectionRole='checkbox'
+                    isSelected={filters.labelIds.includes(id)}
+                    onPress={() => onChangeFilters({labelIds: toggleValue(filters.labelIds, id)})}
+                />
+            ))}
+        </RowGroup>
+    );
 }

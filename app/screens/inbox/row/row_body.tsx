@@ -9,6 +9,7 @@ import type {Conversation} from '@domain/conversation';
 import {useLocale} from '@i18n/locale_context';
 import {GUTTER} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import type {RowContent} from './row_content';
 import {RowSnippet} from './row_snippet';
@@ -69,7 +70,12 @@ export function RowBody({conversation, content}: Props) {
                         {name}
                     </Text>
                     {priority === 'none' ? null : <Icon name='flag' size={16} color={PRIORITY_COLORS[priority]} />}
-                    <Text size={12} color='secondaryText' style={styles.time}>
+                    <Text
+                        size={12}
+                        color='secondaryText'
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                        style={styles.time}
+                    >
                         {content.time}
                     </Text>
                 </View>

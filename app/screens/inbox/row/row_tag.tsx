@@ -5,6 +5,7 @@ import {Text} from '@components/text';
 import {RADII} from '@theme/dimensions';
 import {useTheme} from '@theme/theme_context';
 import type {ColorName} from '@theme/themes';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 type Props = {icon?: IconName; text: string; variant?: keyof typeof VARIANTS};
 
@@ -39,6 +40,7 @@ export function RowTag({icon, text, variant = 'normal'}: Props) {
                 color={foreground}
                 direction='content'
                 numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                 style={styles.text}
             >
                 {text}

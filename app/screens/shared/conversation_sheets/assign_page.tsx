@@ -1,8 +1,6 @@
-import {View} from 'react-native';
-
 import {useChangeConversation} from '@actions/use_change_conversation';
 import {Avatar} from '@components/avatar';
-import {Icon, type IconName} from '@components/icon';
+import {IconCircle} from '@components/icon_circle';
 import {OptionRow} from '@components/option_row';
 import {SectionTitle} from '@components/section_title';
 import {AVAILABILITIES, type Agent} from '@domain/agent';
@@ -11,7 +9,6 @@ import {canChangeAssignee} from '@domain/permissions';
 import type {Team} from '@domain/workspace';
 import {useLocale} from '@i18n/locale_context';
 import {useCurrentAgent} from '@session/session_context';
-import {createStylesHook} from '@theme/theme_context';
 
 import {PageHint} from './page_hint';
 import type {PageProps} from './page_props';
@@ -24,25 +21,6 @@ const UNASSIGN_CHANGES: ConversationChange[] = [
     {type: 'assign_team', value: null},
     {type: 'assign_agent', value: null},
 ];
-
-const useStyles = createStylesHook(({colors}) => ({
-    circle: {
-        width: AVATAR_SIZE,
-        height: AVATAR_SIZE,
-        borderRadius: AVATAR_SIZE / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors.fill,
-    },
-}));
-
-function IconCircle({icon}: {icon: IconName}) {
-    return (
-        <View style={useStyles().circle}>
-            <Icon name={icon} size={18} />
-        </View>
-    );
-}
 
 function compareAvailability(first: Agent, second: Agent): number {
     return AVAILABILITIES.indexOf(first.availability) - AVAILABILITIES.indexOf(second.availability);
@@ -84,7 +62,7 @@ export function AssignPage({conversation, onClose}: PageProps) {
         return (
             <OptionRow
                 key={id}
-                leading={<IconCircle icon='account-group-outline' />}
+                leading={<IconCircle size={AVATAR_SIZE} icon='account-group-outline' />}
                 label={name}
                 description={isAutomatic ? translate('conversation.autoAssign') : undefined}
                 isSelected={id === teamId}
@@ -101,7 +79,7 @@ export function AssignPage({conversation, onClose}: PageProps) {
                 {hasQuery ? null : renderAgent(currentAgent)}
                 {!hasQuery && (agentId !== null || teamId !== null) ? (
                     <OptionRow
-                        leading={<IconCircle icon='account-off-outline' />}
+                        leading={<IconCircle size={AVATAR_SIZE} icon='account-off-outline' />}
                         label={translate('conversation.unassign')}
                         onPress={() => applyAssignment(UNASSIGN_CHANGES, translate('conversation.unassignedToast'))}
                     />

@@ -1,6 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-
 import {useChangeConversation} from '@actions/use_change_conversation';
+import {ColorDot} from '@components/color_dot';
 import {OptionRow} from '@components/option_row';
 import {RowGroup} from '@components/row_group';
 import type {Conversation} from '@domain/conversation';
@@ -10,8 +9,6 @@ import {useWorkspaceListState} from '@queries/workspace_lists';
 
 import {EmptyListHint} from './page_hint';
 import {SearchableOptions} from './searchable_options';
-
-const styles = StyleSheet.create({swatch: {width: 12, height: 12, margin: 5, borderRadius: 6}});
 
 export function LabelsPage({conversation}: {conversation: Conversation}) {
     const {translate} = useLocale();
@@ -27,7 +24,7 @@ export function LabelsPage({conversation}: {conversation: Conversation}) {
         return (
             <OptionRow
                 key={id}
-                leading={<View style={[styles.swatch, {backgroundColor: color}]} />}
+                leading={<ColorDot color={color} size={12} />}
                 label={title}
                 selectionRole='checkbox'
                 isSelected={isSelected}
