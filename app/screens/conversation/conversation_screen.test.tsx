@@ -4,7 +4,7 @@ import {setStringAsync} from 'expo-clipboard';
 import {getCollection} from '@functions/collections';
 import {launchConversation} from '@test/app/conversation_actions';
 import {chooseMessageAction} from '@test/app/thread_actions';
-import {openTab, pressButton, typeIntoField} from '@test/app/user_actions';
+import {openTab, pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {updateDocument} from '@test/factories/workspace';
 
 jest.mock('expo-clipboard', () => ({setStringAsync: jest.fn(async () => true)}));
@@ -72,6 +72,15 @@ it('copies the text of a message', async () => {
     await chooseMessageAction('Order 48213', 'copy');
 
     expect(setStringAsync).toHaveBeenLastCalledWith('Order 48213');
+});
+
+it('copies a phone number of a message in international form', async () => {
+    await launchConversation({messages: [{body: 'Call me on ٠٥٠٠٠٠٠٠٠٢'}]});
+    await pressByRole('link', /0500000002/);
+
+    await pressButton(/Copy$/);
+
+    expect(setStringAsync).toHaveBeenLastCalledWith('+966500000002');
 });
 
 describe('states', () => {

@@ -21,7 +21,7 @@ function expectLoadedRange(first, last) {
     return waitUntil(() => expect(getLoadedSequences()).toEqual(listSequences(first, last)));
 }
 
-function getStoredText(device) {
+function getStoredThreads(device) {
     return [...device.services.keyValueStore.values].filter(([key]) => key.includes('/thread/')).join();
 }
 
@@ -90,6 +90,15 @@ describe('rendering', () => {
         expect(renderCount).toBe(2);
     });
 
+    it('names the colleague who wrote a reply', async () => {
+        const workspace = await createWorkspace();
+        const reply = {sender_type: 'agent', sender_id: workspace.colleague.id, body: 'It ships today'};
+
+        await launchConversation({workspace, messages: [reply]});
+
+        expect(await within(screen.getByTestId('thread.list')).findByText('Huda Zayed')).toBeOnTheScreen();
+    });
+
     it('shows a location, a contact card and an unknown type', async () => {
         await launchConversation({
             messages: [
@@ -139,7 +148,7 @@ describe('unread messages', () => {
 describe('the stored thread', () => {
     it('shows after a restart while the server stalls', async () => {
         const {device, conversation} = await launchConversation({messages: [QUESTION]});
-        await waitUntil(() => expect(getStoredText(device)).toContain('Is it in stock'));
+        await waitUntil(() => expect(getStoredThreads(device)).toContain('Is it in stock'));
         device.proxy.setMode('stalled');
         await device.restartApp();
 
@@ -150,11 +159,11 @@ describe('the stored thread', () => {
 
     it('is deleted when a colleague gets the conversation', async () => {
         const {device, workspace, conversation} = await launchConversation({messages: [QUESTION]});
-        await waitUntil(() => expect(getStoredText(device)).toContain('Is it in stock'));
+        await waitUntil(() => expect(getStoredThreads(device)).toContain('Is it in stock'));
 
         await updateDocument(workspace, 'conversations', conversation.id, {assignee_agent_id: workspace.colleague.id});
 
-        await waitUntil(() => expect(getStoredText(device)).not.toContain('Is it in stock'));
+        await waitUntil(() => expect(getStoredThreads(device)).not.toContain('Is it in stock'));
     });
 });
 
