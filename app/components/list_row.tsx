@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {GUTTER} from '@theme/dimensions';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {Divider} from './divider';
 import {Text} from './text';
@@ -62,7 +63,7 @@ export function ListRow({leading, title, subtitle, time, trailing, accessibility
             </View>
             <View style={styles.trailing}>
                 {time ? (
-                    <Text size={12} color='secondaryText'>
+                    <Text size={12} color='secondaryText' maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
                         {time}
                     </Text>
                 ) : null}

@@ -4,6 +4,7 @@ import {Touchable} from '@components/touchable';
 import {useLocale} from '@i18n/locale_context';
 import {RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 type Props = {
     icon: IconName;
@@ -36,7 +37,13 @@ export function ActionTile({icon, label, isAvailable, onPress}: Props) {
             style={styles.tile}
         >
             <Icon name={icon} color={isAvailable ? 'link' : 'outline'} />
-            <Text size={13} weight='medium' color={isAvailable ? 'link' : 'secondaryText'} align='center'>
+            <Text
+                size={13}
+                weight='medium'
+                color={isAvailable ? 'link' : 'secondaryText'}
+                align='center'
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
                 {label}
             </Text>
         </Touchable>

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useCopyText} from '@actions/use_copy_text';
 import {Icon} from '@components/icon';
@@ -26,8 +26,16 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 8,
     },
-    label: {maxWidth: '45%', marginEnd: 4},
-    value: {flex: 1, minWidth: 0},
+    // A value that does not fit beside its label moves below it.
+    texts: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 12,
+    },
+    value: {maxWidth: '100%'},
 });
 
 /** Copies its value, or opens the form when it has none. The value wraps, because it is read out to customers. */
@@ -45,12 +53,12 @@ function DetailRow({name, value, onEdit}: RowProps) {
             onPress={value ? () => copyText(value) : onEdit}
             style={styles.row}
         >
-            <Text color='title' style={styles.label}>
-                {label}
-            </Text>
-            <Text size={14} color={value ? 'secondaryText' : 'link'} align='end' style={styles.value}>
-                {shownValue ? isolateText(shownValue, direction) : translate('customers.add')}
-            </Text>
+            <View style={styles.texts}>
+                <Text color='title'>{label}</Text>
+                <Text size={14} color={value ? 'secondaryText' : 'link'} style={styles.value}>
+                    {shownValue ? isolateText(shownValue, direction) : translate('customers.add')}
+                </Text>
+            </View>
             <Icon name={value ? 'content-copy' : 'plus'} size={16} color={value ? 'outline' : 'link'} />
         </Touchable>
     );
