@@ -33,6 +33,7 @@ export function FakeDateTimePicker({time, onChange}: DateTimePickerProps) {
         <View style={styles.fields}>
             <View style={styles.field}>
                 <TextField
+                    inputMode='none'
                     label={translate('conversation.date')}
                     defaultValue={dateText}
                     onChangeText={(text) => reportTime(`${text} ${timeText}`)}
@@ -40,6 +41,7 @@ export function FakeDateTimePicker({time, onChange}: DateTimePickerProps) {
             </View>
             <View style={styles.field}>
                 <TextField
+                    inputMode='none'
                     label={translate('conversation.time')}
                     defaultValue={timeText}
                     onChangeText={(text) => reportTime(`${dateText} ${text}`)}

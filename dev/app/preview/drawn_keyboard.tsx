@@ -25,11 +25,15 @@ function isTextInput(target: EventTarget | null): boolean {
     return target instanceof HTMLTextAreaElement || (target instanceof HTMLInputElement && target.type !== 'checkbox');
 }
 
+function needsKeyboard(element: Element | null): boolean {
+    return isTextInput(element) && element?.getAttribute('inputmode') !== 'none';
+}
+
 function useIsTextInputFocused(): boolean {
     const [isFocused, setIsFocused] = useState(false);
     useEffect(() => {
         // Polled, because removing a focused input fires no event.
-        const timer = setInterval(() => setIsFocused(isTextInput(document.activeElement)), 50);
+        const timer = setInterval(() => setIsFocused(needsKeyboard(document.activeElement)), 50);
         // On a phone, pressing a button leaves the focus in the input.
         const keepFocus = (event: MouseEvent) => {
             if (!isTextInput(event.target)) {

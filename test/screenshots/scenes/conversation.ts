@@ -89,6 +89,7 @@ export const SCENES = {
                 await suspendLongTimers(preview.page);
                 await pressButton(translate('conversation.tomorrow'));
                 await capture('conversation_snoozed_with_viewer');
+                await pressButton(translate('common.undo'));
                 await setOffline(true);
                 await findField(translate('composer.inputLabel')).focus();
                 await capture('conversation_offline_keyboard');
