@@ -71,7 +71,7 @@ export function Thread(props: Props) {
     const {scrollTarget, listKey, jumpTo} = useThreadPosition(thread, pages, focusedSequence);
     const [sheet, setSheet] = useState<SheetState | null>(null);
     const capabilities = useMemo(() => ({canQuote: thread.type === 'conversation', canReply}), [thread.type, canReply]);
-    useUnreadPages(pages, scrollTarget.type === 'unread' ? unreadRow : null);
+    const unreadPages = useUnreadPages(pages, scrollTarget.type === 'unread' ? unreadRow : null);
 
     const context = useMemo((): MessageContextValue => {
         const showOptions = (message: ThreadMessage) => setSheet({isOpen: true, message});
@@ -102,7 +102,7 @@ export function Thread(props: Props) {
         };
     }, [capabilities, directory, jumpTo, runAction, showToast, translate]);
 
-    if (!pages.messages && !pages.isOffline) {
+    if ((!pages.messages && !pages.isOffline) || unreadPages.isLoading) {
         return <ThreadSkeleton />;
     }
     if (rows.length === 0) {
