@@ -52,7 +52,8 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 
 module.exports = {
     testTimeout: 90_000,
-    forceExit: true,
+    // The tests spend much of their time waiting for the emulators.
+    maxWorkers: '100%',
     projects: [
         defineNodeProject('node', ['<rootDir>/{app,domain,functions,admin,dev,test/rules,test/server}/**/*.test.ts']),
         definePhoneProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/app/**/*.test.tsx']),

@@ -16,7 +16,7 @@ export function getAdminFirestore(projectId = PROJECT_ID) {
     return getFirestore(getAdminApp(projectId));
 }
 
-export async function closeAdminApps() {
+async function closeAdminApps() {
     await Promise.all(getApps().map((app) => getFirestore(app).terminate()));
     await Promise.all(getApps().map(deleteApp));
 }

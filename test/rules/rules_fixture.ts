@@ -17,7 +17,7 @@ const RULES_PROJECT_ID = `${PROJECT_ID}-rules`;
 
 export const CUSTOMER_STAFF = ['supervisor', 'agent'];
 export const STAFF = [...CUSTOMER_STAFF, 'restricted'];
-export const CALLER_NAMES = [...STAFF, 'deactivated', 'otherWorkspace', 'stranger', 'signedOut'];
+const CALLER_NAMES = [...STAFF, 'deactivated', 'otherWorkspace', 'stranger', 'signedOut'];
 
 beforeAll(async () => {
     // The SDK logs every denied request.
