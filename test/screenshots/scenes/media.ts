@@ -84,6 +84,7 @@ export const SCENES = {
         },
     },
     broken: {
+        expectedError: /^(AbortError|NotSupportedError)/,
         login: null,
         async run(preview) {
             const {capture, findText, page, pressButton, translate} = preview;
