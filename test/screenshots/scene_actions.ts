@@ -10,6 +10,11 @@ export async function signInAs({language, signIn}, workspace, agent) {
     await signIn({address: workspace.address, email: agent.email, password: PASSWORD});
 }
 
+export function waitUntilLoaded({page, translate}) {
+    const skeletons = page.locator(`[aria-label="${translate('common.loading')}"]`).filter({visible: true});
+    return skeletons.first().waitFor({state: 'detached'});
+}
+
 /** Toasts, alerts and ended calls leave after a few seconds, which is less than a capture takes. */
 export function suspendLongTimers(page) {
     return page.evaluate(`{

@@ -53,6 +53,7 @@ export function ViewerFrame({title, state, isSharing, onShare, onRetry, onClose,
         <Animated.View
             entering={FadeIn.duration(ANIMATION_DURATION_MS)}
             onAccessibilityEscape={onClose}
+            testID='media.viewer'
             style={styles.viewer}
         >
             <StatusBar style='light' />

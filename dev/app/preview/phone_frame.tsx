@@ -23,7 +23,7 @@ const PREVIEW_CSS = `
     [style*='overflow: hidden'] {overflow: clip !important}
     * {scrollbar-width: none}
     input:focus, textarea:focus {outline: none}
-    #phone:has([data-testid='call.screen'], [data-testid='call.bar']) #status_bar * {color: #fff !important}
+    #phone:has([data-testid='call.screen'], [data-testid='call.bar'], [data-testid='media.viewer']) #status_bar * {color: #fff !important}
     textarea {field-sizing: content}
     #phone[dir=rtl] [style*='text-align: left']:not(input, textarea) {text-align: right !important}
     #phone[dir=rtl] [style*='text-align: right']:not(input, textarea) {text-align: left !important}

@@ -1,14 +1,15 @@
 import {createConversation, createWorkspace, updateDocument} from '../../factories/workspace';
-import {signInAs} from '../scene_actions';
+import {signInAs, waitUntilLoaded} from '../scene_actions';
 
 const LONG_PRESS_MS = 900;
 const ALMOST_ONE_DAY_MS = 23.5 * 60 * 60 * 1000;
 const LONG_REPLY =
     'Sorry about that, Noura. A replacement ships today, and the courier will collect the broken lamp on the same visit. ';
 
-async function openConversation({page, pressButton}, name) {
-    await pressButton(name);
-    await page.getByTestId('composer').waitFor();
+async function openConversation(preview, name) {
+    await preview.pressButton(name);
+    await preview.page.getByTestId('composer').waitFor();
+    await waitUntilLoaded(preview);
 }
 
 function getInput({findField, translate}) {
