@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
         marginVertical: 4,
         paddingHorizontal: GUTTER,
     },
-    title: {flex: 1},
+    title: {flex: 1, paddingVertical: 8},
 });
 
 /** Its content is inset by 4 points, so a child that pads itself by `GUTTER` lines up with the title. */

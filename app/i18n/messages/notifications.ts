@@ -14,7 +14,7 @@ export const notifications = {
     permissionDenied: {en: 'Notifications are off for Jawab', ar: 'إشعارات جواب متوقفة'},
     warningBody: {
         en: 'You get alerts only while the app is open.',
-        ar: 'تصلك التنبيهات أثناء فتح التطبيق فقط.',
+        ar: 'تصلك التنبيهات أثناء استخدام التطبيق فقط.',
     },
     registrationFailed: {en: "Couldn't set up notifications", ar: 'تعذّر إعداد الإشعارات'},
     openAlert: {en: 'Tap to open', ar: 'اضغط للفتح'},

@@ -104,6 +104,7 @@ export const SCENES = {
             await openConversation(preview, 'Yusuf Bakr');
             await capture('composer_closed_whatsapp');
             await pressButton(translate('composer.chooseTemplate'));
+            await waitUntilLoaded(preview);
             await capture('composer_templates');
             await pressButton(language === 'ar' ? 'Delivery date' : 'Order update');
             await pressButton(translate('composer.sendTemplate'));

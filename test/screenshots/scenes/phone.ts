@@ -24,12 +24,13 @@ function createPhoneActions({page, findText, openTab, translate}) {
 export const SCENES = {
     keypad: {
         async run(preview) {
-            const {capture, findText, pressButton, translate} = preview;
+            const {capture, page, pressButton, translate} = preview;
             const {controlLine, openConnectedTab, pressKeys} = createPhoneActions(preview);
             await openConnectedTab('keypad');
             await capture('phone_keypad_empty');
             await pressKeys(CUSTOMER_NUMBER);
-            await findText('Noura Al-Salem').waitFor();
+            // The first match is the Inbox's row.
+            await page.getByText('Noura Al-Salem').nth(1).waitFor();
             await capture('phone_keypad_match');
             await controlLine('failLine');
             await capture('phone_keypad_line_failed');

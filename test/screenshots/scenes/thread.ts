@@ -64,7 +64,7 @@ export const SCENES = {
             await capture('thread_conversation');
             await pressButton(new RegExp(`^${translate('common.back')}$`));
             await pressButton('أحمد القحطاني');
-            await page.getByTestId('thread.list').waitFor();
+            await page.getByTestId('thread.list').locator('img').first().waitFor();
             await capture('thread_arabic_conversation');
         },
     },
