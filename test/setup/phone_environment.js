@@ -24,14 +24,15 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
         };
         this.global.setTimeout = (...timerArguments) => {
             const timer = setTimeout(...timerArguments);
-            this.timers.push(timer);
+            // Weak, or every callback that ever ran would keep its screens in memory.
+            this.timers.push(new WeakRef(timer));
             return timer;
         };
     }
 
     /** Firebase leaves request timeouts running after `deleteApp`: 45 s in WebChannel, and 60 s in Auth. */
     teardown() {
-        this.timers.forEach((timer) => clearTimeout(timer));
+        this.timers.forEach((timer) => clearTimeout(timer.deref()));
         return super.teardown();
     }
 };
