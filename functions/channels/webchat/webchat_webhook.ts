@@ -12,7 +12,7 @@ import {createWebhook, handleEventBatch, parseJsonBody, WebhookRefusal} from '..
 import {parseWebchatEvent} from './webchat_events';
 import {createWebchatSignature, SIGNATURE_HEADER, TIMESTAMP_HEADER} from './webchat_signature';
 
-const MAX_EVENT_COUNT = 100;
+export const MAX_EVENT_COUNT = 100;
 const TIMESTAMP_TOLERANCE_SECONDS = 5 * 60;
 
 const bodySchema = object({
