@@ -17,8 +17,18 @@ type PendingChange = {request: ChangeRequest; revision: number | null};
 export const MAX_PENDING_CHANGES = 100;
 
 /** An accepted change still applies to a snapshot that predates it, and never to a later one. */
-export function isPendingFor(conversation: Conversation, {request, revision}: PendingChange): boolean {
+function isPendingFor(conversation: Conversation, {request, revision}: PendingChange): boolean {
     return request.conversationId === conversation.id && (revision === null || conversation.revision < revision);
+}
+
+/** Returns those of `allChanges` that still apply to one of `conversations`. */
+export function selectPendingChanges(allChanges: PendingChange[], conversations: Conversation[]): PendingChange[] {
+    // Runs for every snapshot of the Inbox, so only the few changed conversations are indexed.
+    const changedIds = new Set(allChanges.map(({request}) => request.conversationId));
+    const changedConversations = changedIds.size === 0 ? [] : conversations.filter(({id}) => changedIds.has(id));
+    return allChanges.filter((change) =>
+        changedConversations.some((conversation) => isPendingFor(conversation, change)),
+    );
 }
 
 function applyRequest(conversation: Conversation, {changes, context}: ChangeRequest): Conversation {

@@ -59,9 +59,10 @@ function useSegmentList(view: InboxView, segment: InboxSegment, isEnabled: boole
             : null,
     );
     const changedData = useConversationsWithPendingChanges(data);
+    const isFilteredByServer = changedData === data && plan.serverConditions.length === plan.conditions.length;
     const conversations = useMemo(
-        () => changedData && selectMatchingConversations(changedData, plan),
-        [changedData, plan],
+        () => (isFilteredByServer ? changedData : changedData && selectMatchingConversations(changedData, plan)),
+        [isFilteredByServer, changedData, plan],
     );
     const hasMore = data !== undefined && hasMoreRows(data.length, loadedLimit);
 

@@ -31,5 +31,6 @@ export function isAdjoining(history: Sequenced[], latestPage: Sequenced[]): bool
 /** Both are in ascending order. Where they overlap, the message of `latestPage` is kept. */
 export function joinPages<Item extends Sequenced>(history: Item[], latestPage: Item[]): Item[] {
     const latestStart = latestPage[0]?.sequence ?? Infinity;
-    return history.filter(({sequence}) => sequence < latestStart).concat(latestPage);
+    const earlierCount = history.findLastIndex(({sequence}) => sequence < latestStart) + 1;
+    return history.slice(0, earlierCount).concat(latestPage);
 }

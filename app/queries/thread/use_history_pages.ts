@@ -1,14 +1,37 @@
-import {queryOptions, skipToken, useQueries} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {useShallow} from 'zustand/react/shallow';
+import {
+    notifyManager,
+    QueriesObserver,
+    skipToken,
+    useQueryClient,
+    type QueryObserverResult,
+} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore} from 'react';
 
 import {useLiveRegistry} from '../live/live_registry';
 import type {LiveState} from '../live/live_subscription';
 import type {Sequenced} from './thread_pages';
 import {getPageKey, getPageSource, type ThreadSource} from './thread_sources';
 
-function selectPages<Item>(results: {data: LiveState<Item[]> | undefined}[]): (Item[] | undefined)[] {
-    return results.map(({data: state}) => state?.data);
+/** Not `useQueries`, which evaluates the options of every page again on each render, and so for each new message. */
+function useCachedPages<Item>(source: ThreadSource<Item>, pageIndexes: number[]): (Item[] | undefined)[] {
+    const queryClient = useQueryClient();
+    const {subscribe, getResults} = useMemo(() => {
+        const observer = new QueriesObserver(
+            queryClient,
+            pageIndexes.map((index) => ({
+                queryKey: getPageKey(source, index),
+                queryFn: skipToken,
+                structuralSharing: false,
+            })),
+        );
+        return {
+            subscribe: (onChange: () => void) => observer.subscribe(notifyManager.batchCalls(onChange)),
+            // QueriesObserver has no type parameter for its queries' data.
+            getResults: () => observer.getCurrentResult() as QueryObserverResult<LiveState<Item[]>>[],
+        };
+    }, [queryClient, source, pageIndexes]);
+    const results = useSyncExternalStore(subscribe, getResults);
+    return useMemo(() => results.map(({data: state}) => state?.data), [results]);
 }
 
 /** One listener for each page, so that loading another page reads none of the others again. */
@@ -30,17 +53,7 @@ export function useHistoryPages<Item extends Sequenced>(source: ThreadSource<Ite
     useEffect(() => retainPages(pageIndexes), [pageIndexes]);
     useEffect(() => () => retainPages([]), []);
 
-    const pages = useShallow(selectPages<Item>)(
-        useQueries({
-            queries: pageIndexes.map((index) =>
-                queryOptions<LiveState<Item[]>>({
-                    queryKey: getPageKey(source, index),
-                    queryFn: skipToken,
-                    structuralSharing: false,
-                }),
-            ),
-        }),
-    );
+    const pages = useCachedPages(source, pageIndexes);
     return useMemo(
         () => ({history: pages.flatMap((page) => page ?? []), isLoading: pages.includes(undefined)}),
         [pages],

@@ -1,4 +1,5 @@
 import {useCallback, useMemo, useState} from 'react';
+import {useShallow} from 'zustand/react/shallow';
 
 import {useLiveData} from '../live/use_live_data';
 import {
@@ -40,7 +41,7 @@ export function useThreadMessages<Item extends Sequenced>(
 ): ThreadMessages<Item> {
     const {data: latestPage, status, isOffline} = useLiveData(getLatestPageSource(source));
     const [range, setRange] = useState(() => getRangeAround(initialSequence));
-    const pageIndexes = useMemo(() => listPageIndexes(range, latestPage), [range, latestPage]);
+    const pageIndexes = useShallow((page: Item[] | undefined) => listPageIndexes(range, page))(latestPage);
     const {history, isLoading} = useHistoryPages(source, pageIndexes);
 
     const isDetached = range !== null && range.last !== null;
