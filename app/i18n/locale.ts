@@ -1,5 +1,5 @@
 import {I18n} from 'i18n-js';
-import {ar as selectArabicPluralForm} from 'make-plural/cardinals';
+import {ar as selectArabicPluralForm} from 'make-plural';
 
 import {LANGUAGES, type Language} from '@domain/agent';
 import {DomainError, getErrorCode} from '@domain/errors';
