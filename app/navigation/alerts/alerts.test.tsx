@@ -129,6 +129,16 @@ describe('an in-app alert', () => {
         expect(await detectAlertBeforeNext(workspace, /^New message, /)).toBe(false);
     });
 
+    it('goes away when its thread is opened from the Inbox', async () => {
+        const {workspace, conversation} = await launchAsOmar();
+        await createAlert(workspace, conversation, {kind: 'assigned', created_at: Date.now()});
+        await screen.findByRole('button', ASSIGNMENT_ALERT);
+
+        await pressButton(/^Priya Nair/);
+
+        expect(screen.queryByRole('button', ASSIGNMENT_ALERT)).toBeNull();
+    });
+
     it('does not replay what happened in the background', async () => {
         const {workspace, conversation} = await launchAsOmar();
         await setAppState('background');

@@ -18,11 +18,12 @@ export function InAppAlerts() {
     const receivedAlertIdsRef = useRef(new Set<string>());
 
     const isOwnAlert = (candidate: Alert) => getAlertAccountId(candidate) === accountId;
+    const isAboutOpenThread = (candidate: Alert) => isOwnAlert(candidate) && isThreadOpen(navigation, candidate);
 
     function receiveAlert(newAlert: Alert): void {
         const isRepeated = receivedAlertIdsRef.current.has(newAlert.id);
         receivedAlertIdsRef.current.add(newAlert.id);
-        if (!isRepeated && !(isOwnAlert(newAlert) && isThreadOpen(navigation, newAlert))) {
+        if (!isRepeated && !isAboutOpenThread(newAlert)) {
             playLightHaptic();
             setAlert(newAlert);
         }
@@ -31,6 +32,13 @@ export function InAppAlerts() {
     useNewAlertListener(receiveAlert);
     const receivePush = useEffectEvent(receiveAlert);
     useEffect(() => services.push.onReceive((pushedAlert) => receivePush(pushedAlert)), [services]);
+
+    const dismissIfThreadOpened = useEffectEvent(() => {
+        if (alert && isAboutOpenThread(alert)) {
+            setAlert(null);
+        }
+    });
+    useEffect(() => navigation.addListener('state', () => dismissIfThreadOpened()), [navigation]);
 
     if (!alert) {
         return null;
