@@ -46,8 +46,14 @@ export function Text({
     const needsMark = Platform.OS === 'android' && writingDirection !== (getTextDirection(content) ?? locale.direction);
     return (
         <NativeText style={[textStyle, style]} {...props}>
-            {needsMark ? DIRECTION_MARKS[writingDirection] : null}
-            {children}
+            {needsMark ? (
+                <>
+                    {DIRECTION_MARKS[writingDirection]}
+                    {children}
+                </>
+            ) : (
+                children
+            )}
         </NativeText>
     );
 }
