@@ -76,7 +76,7 @@ describe('the Customers list', () => {
 
         await renameCustomer('Buyer 060', 'Buyer Zainab');
 
-        expect(await screen.findByRole('button', {name: /Buyer Zainab/})).toBeOnTheScreen();
+        expect(await scrollToText('customers.list', 'Buyer Zainab', 60)).toBeOnTheScreen();
     });
 });
 
