@@ -19,6 +19,8 @@ const PACKAGES_TO_TRANSFORM = [
     'react-error-boundary',
 ];
 
+const EMULATOR_RETRY_SETUP = '<rootDir>/test/setup/emulator_retry.ts';
+
 const common = {moduleNameMapper, modulePathIgnorePatterns: ['/functions/lib/', '<rootDir>/.cache/']};
 
 function defineNodeProject(displayName, testMatch) {
@@ -44,7 +46,7 @@ function definePhoneProject(platform, testMatch) {
         resolver: '<rootDir>/test/setup/phone_resolver.js',
         transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
         setupFiles: ['<rootDir>/test/setup/emulator_environment.ts'],
-        setupFilesAfterEnv: ['<rootDir>/test/setup/native_modules.ts'],
+        setupFilesAfterEnv: ['<rootDir>/test/setup/native_modules.ts', EMULATOR_RETRY_SETUP],
     };
 }
 
@@ -58,7 +60,10 @@ module.exports = {
         defineNodeProject('node', ['<rootDir>/{app,domain,functions,admin,dev,test/rules,test/server}/**/*.test.ts']),
         definePhoneProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/app/**/*.test.tsx']),
         definePhoneProject('android', [ACCEPTANCE_TESTS]),
-        defineNodeProject('browser', ['<rootDir>/test/browser/**/*.test.ts']),
+        {
+            ...defineNodeProject('browser', ['<rootDir>/test/browser/**/*.test.ts']),
+            setupFilesAfterEnv: [EMULATOR_RETRY_SETUP],
+        },
         defineNodeProject('interop', ['<rootDir>/test/interop/**/*.test.ts']),
         defineNodeProject('build', ['<rootDir>/test/build/**/*.test.ts']),
     ],
