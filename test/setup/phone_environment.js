@@ -1,5 +1,19 @@
 const {TestEnvironment} = require('jest-environment-node');
 
+/**
+ * The Auth and Functions emulators close a connection after five idle seconds. While rendering keeps the event loop
+ * busy, fetch can reuse such a connection before it sees the close, and the request fails as if offline. Firestore
+ * passes a Request, and keeps its connections.
+ */
+function fetchWithoutKeepAlive(input, init = {}) {
+    if (input instanceof Request) {
+        return fetch(input, init);
+    }
+    const headers = new Headers(init.headers);
+    headers.set('connection', 'close');
+    return fetch(input, {...init, headers});
+}
+
 /** The `node` condition serves firebase-admin, with which the tests create their data. */
 module.exports = class PhoneEnvironment extends TestEnvironment {
     customExportConditions = ['require', 'react-native', 'node'];
@@ -9,7 +23,7 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
         super(...args);
         // Expo replaces these globals with stubs under Jest; native_modules.ts puts them back.
         this.global.nodeGlobals = {
-            fetch,
+            fetch: fetchWithoutKeepAlive,
             Headers,
             Request,
             Response,
