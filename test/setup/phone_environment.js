@@ -1,17 +1,13 @@
 const {TestEnvironment} = require('jest-environment-node');
 
 /**
- * The Auth and Functions emulators close a connection after five idle seconds. While rendering keeps the event loop
- * busy, fetch can reuse such a connection before it sees the close, and the request fails as if offline. Firestore
- * passes a Request, and keeps its connections.
+ * The emulators close idle connections. While rendering keeps the event loop busy, fetch can reuse such a connection
+ * before it sees the close, and the request fails as if offline.
  */
-function fetchWithoutKeepAlive(input, init = {}) {
-    if (input instanceof Request) {
-        return fetch(input, init);
-    }
-    const headers = new Headers(init.headers);
-    headers.set('connection', 'close');
-    return fetch(input, {...init, headers});
+function fetchWithoutKeepAlive(input, init) {
+    const request = new Request(input, init);
+    request.headers.set('connection', 'close');
+    return fetch(request);
 }
 
 /** The `node` condition serves firebase-admin, with which the tests create their data. */
