@@ -108,11 +108,11 @@ export function startLiveSubscription<Data>(
                 }
                 // Until the server has answered, Firestore's own cache is empty, partial, or no longer readable.
                 if (hasReachedServer) {
-                    updateState({
-                        data: readData(getState().data),
+                    queryClient.setQueryData<LiveState<Data>>(key, ({data, status} = INITIAL_LIVE_STATE) => ({
+                        data: readData(data),
                         loadedLimit: limit,
-                        ...(!isFromCache && {status: 'live'}),
-                    });
+                        status: isFromCache ? status : 'live',
+                    }));
                     storeTimer ??= setTimeout(storeData, STORE_DELAY_MS);
                 }
             },

@@ -16,16 +16,16 @@ import {getPageKey, getPageSource, type ThreadSource} from './thread_sources';
 function useCachedPages<Item>(source: ThreadSource<Item>, pageIndexes: number[]): (Item[] | undefined)[] {
     const queryClient = useQueryClient();
     const {subscribe, getResults} = useMemo(() => {
-        const observer = new QueriesObserver(
-            queryClient,
-            pageIndexes.map((index) => ({
-                queryKey: getPageKey(source, index),
-                queryFn: skipToken,
-                structuralSharing: false,
-            })),
+        const queries = pageIndexes.map(
+            (index) => ({queryKey: getPageKey(source, index), queryFn: skipToken, structuralSharing: false}) as const,
         );
+        const observer = new QueriesObserver(queryClient, queries);
         return {
-            subscribe: (onChange: () => void) => observer.subscribe(notifyManager.batchCalls(onChange)),
+            subscribe: (onChange: () => void) => {
+                // Looks the entries up again, since the cache may have collected one after the render.
+                observer.setQueries(queries);
+                return observer.subscribe(notifyManager.batchCalls(onChange));
+            },
             // QueriesObserver has no type parameter for its queries' data.
             getResults: () => observer.getCurrentResult() as QueryObserverResult<LiveState<Item[]>>[],
         };
