@@ -37,7 +37,7 @@ function useSegmentList(view: InboxView, segment: InboxSegment, isEnabled: boole
     const isSelected = view.segment === segment;
     const isOffered = getSegments(agent).includes(segment) && (isSelected || !view.filters.isMentioningMe);
     const plan = useMemo(() => buildInboxPlan({...view, segment}, agent.id), [view, segment, agent.id]);
-    const id = getListId(plan);
+    const id = useMemo(() => getListId(plan), [plan]);
 
     const [paging, setPaging] = useState({id, isSelected, limit: FIRST_PAGE_SIZE});
     if (paging.id !== id || paging.isSelected !== isSelected) {
