@@ -29,6 +29,8 @@ export async function loadSessionManager(
     const saved = await storage.readValue(STORAGE_NAME, SAVED_ACCOUNTS_FORMAT).catch(onError);
     const store = createStore<SessionState>(() => ({accounts: [], active_account_id: null, ...saved, session: null}));
     const connectionsByAppName = new Map<string, FirebaseConnection>();
+    /** Counts sign-ins and switches, so that a slow switch can tell that a later choice has replaced it. */
+    let selectionCount = 0;
 
     function findAccount(accountId: string | null): SavedAccount | undefined {
         return store.getState().accounts.find((account) => account.id === accountId);
@@ -84,6 +86,7 @@ export async function loadSessionManager(
 
     async function signIn(credentials: Credentials): Promise<void> {
         const {account, connection} = await authenticate(services, credentials);
+        selectionCount += 1;
         const replacedAccount = findAccount(account.id);
         connectionsByAppName.set(account.app_name, connection);
         await activateAccount(account);
@@ -108,22 +111,28 @@ export async function loadSessionManager(
         ]);
     }
 
-    /** Verifies the saved session first. If that fails it rejects, and the active account stays as it was. */
-    async function switchAccount(accountId: string): Promise<void> {
+    /**
+     * Verifies the saved session first. If that fails it rejects, and the active account stays as it was. Resolves to
+     * false, without switching, when another switch or a sign-in has followed during the verification.
+     */
+    async function switchAccount(accountId: string): Promise<boolean> {
         const account = findAccount(accountId);
         if (!account) {
             throw new DomainError('session_expired', `accountId (${accountId}) is not saved on this device`);
         }
         assertOnline(services);
+        selectionCount += 1;
+        const selectionNumber = selectionCount;
         try {
             const documents = await rejectOnTimeout(
                 verifySavedSession(getConnection(account), account),
                 SWITCH_TIMEOUT_MS,
             );
-            // Another switch or a new sign-in can activate the account during the verification.
-            if (store.getState().session?.accountId !== accountId) {
-                await activateAccount({...account, ...documents});
+            if (selectionNumber !== selectionCount) {
+                return false;
             }
+            await activateAccount({...account, ...documents});
+            return true;
         } catch (error) {
             if (REJECTED_SESSION_CODES.includes(getErrorCode(error))) {
                 await expireAccount(account);
