@@ -1,4 +1,5 @@
 import {createAudioPlayer as createExpoAudioPlayer, setAudioModeAsync, type AudioStatus} from 'expo-audio';
+import {Platform} from 'react-native';
 
 import type {AudioPlayer, PlaybackStatus} from '@services/media';
 
@@ -37,7 +38,11 @@ export function createAudioPlayer(uri: string, onStatus: (status: PlaybackStatus
         setSpeed: (speed) => player.setPlaybackRate(speed, 'high'),
         release() {
             subscription.remove();
-            player.pause();
+            // Android gives up the audio focus only on a pause. On iOS a pause deactivates the audio session 100 ms
+            // later, which would silence the ringtone, call or recording for which this player is being released.
+            if (Platform.OS !== 'ios') {
+                player.pause();
+            }
             player.remove();
             player.release();
         },
