@@ -1,5 +1,4 @@
 import {Image} from 'expo-image';
-import {getThumbnailAsync} from 'expo-video-thumbnails';
 
 import type {MediaServices} from '@services/media';
 
@@ -11,6 +10,7 @@ import {putFile} from './put_file';
 import {queuedFiles} from './queued_files';
 import {shareFile} from './share_file';
 import {VideoPlayer} from './video_player';
+import {createVideoThumbnail} from './video_thumbnail';
 import {voiceRecorder} from './voice_recorder';
 
 async function getCachedImageUri(cacheKey: string): Promise<string | null> {
@@ -30,7 +30,7 @@ export const mediaServices: MediaServices = {
     recorder: voiceRecorder,
     createAudioPlayer,
     VideoPlayer,
-    createVideoThumbnail: async (videoUri) => (await getThumbnailAsync(videoUri, {quality: 0.7})).uri,
+    createVideoThumbnail: async (videoUri) => (await createVideoThumbnail(videoUri)).uri,
     getCachedImageUri,
     clearCache,
     shareFile,

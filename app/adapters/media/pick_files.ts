@@ -1,10 +1,10 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {launchCamera, launchImageLibrary, type ImagePickerResponse} from 'react-native-image-picker';
-import {permissions} from 'react-native-webrtc';
 
 import {MAX_ATTACHMENTS_PER_DRAFT} from '@domain/limits';
 import type {LocalFile, PickResult, PickSource} from '@services/media';
 
+import {moveToMediaCache} from './cache_directory';
 import {prepareFile, type PickedAsset} from './prepare_file';
 
 function getPickedAssets({assets = [], errorCode}: ImagePickerResponse): PickedAsset[] {
@@ -14,29 +14,41 @@ function getPickedAssets({assets = [], errorCode}: ImagePickerResponse): PickedA
     return assets.flatMap(({uri, fileName, type}) => (uri ? [{uri, name: fileName, mime: type}] : []));
 }
 
+async function moveAsset(asset: PickedAsset): Promise<PickedAsset> {
+    return {...asset, uri: (await moveToMediaCache(asset.uri)).uri};
+}
+
 async function launchPicker(source: PickSource): Promise<PickedAsset[]> {
     switch (source) {
         case 'camera_photo':
         case 'camera_video': {
             const response = await launchCamera({mediaType: source === 'camera_photo' ? 'photo' : 'video'});
             // A capture has only a temporary name.
-            return getPickedAssets(response).map((asset) => ({...asset, name: undefined}));
+            return Promise.all(getPickedAssets(response).map((asset) => moveAsset({...asset, name: undefined})));
         }
         case 'library':
+            // These are not moved, because an Android gallery can return the user's original instead of a copy.
             return getPickedAssets(
                 await launchImageLibrary({mediaType: 'mixed', selectionLimit: MAX_ATTACHMENTS_PER_DRAFT}),
             );
         case 'documents': {
             const {assets} = await getDocumentAsync({multiple: true, copyToCacheDirectory: true});
-            return (assets ?? []).map(({uri, name, mimeType}) => ({uri, name, mime: mimeType}));
+            return Promise.all((assets ?? []).map(({uri, name, mimeType}) => moveAsset({uri, name, mime: mimeType})));
         }
     }
 }
 
+/**
+ * The image picker neither asks for the camera on Android nor reports a denial on iOS, where it shows a black screen.
+ * react-native-webrtc has the request for both. Evaluating it starts the WebRTC engine, so it is imported on first use.
+ */
+async function requestCameraPermission(): Promise<boolean> {
+    const {permissions} = await import('react-native-webrtc');
+    return Boolean(await permissions.request({name: 'camera'}));
+}
+
 export async function pickFiles(source: PickSource): Promise<PickResult> {
-    // The image picker neither asks for the camera on Android nor reports a denial on iOS, where it shows a black
-    // screen. react-native-webrtc, which the phone line needs anyway, has the request for both platforms.
-    if (source.startsWith('camera') && !(await permissions.request({name: 'camera'}))) {
+    if (source.startsWith('camera') && !(await requestCameraPermission())) {
         return {outcome: 'permission_denied'};
     }
 

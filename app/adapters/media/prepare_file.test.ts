@@ -20,6 +20,9 @@ function loadPrepareFile({isDecodable = true} = {}) {
         write(content, options) {
             contentsByUri.set(this.uri, Buffer.from(content, options?.encoding));
         }
+        async move(directory) {
+            this.uri = `${directory.name}/${this.uri}`;
+        }
         async bytes() {
             return contentsByUri.get(this.uri);
         }
@@ -28,7 +31,11 @@ function loadPrepareFile({isDecodable = true} = {}) {
 
     jest.resetModules();
     jest.doMock('expo-crypto', () => ({randomUUID: () => 'attachment'}));
-    jest.doMock('expo-file-system', () => ({File, Directory: jest.fn(() => ({create: jest.fn()})), Paths: {}}));
+    jest.doMock('expo-file-system', () => ({
+        File,
+        Directory: jest.fn((parent, name) => ({name, create: jest.fn()})),
+        Paths: {},
+    }));
     jest.doMock('expo-video-thumbnails', () => ({getThumbnailAsync: decode}));
     jest.doMock('react-native', () => ({Image: {getSize: decode}}));
     jest.doMock('react-native-compressor', () => ({
@@ -49,7 +56,7 @@ it.each(['image/heic', 'image/jpg', 'image/png'])('turns a 7 MB %s photo into a 
 });
 
 it.each([
-    ['video/quicktime', {type: 'video', mime: 'video/mp4', uri: 'compressed.mp4', duration_s: 6}],
+    ['video/quicktime', {type: 'video', mime: 'video/mp4', duration_s: 6}],
     ['image/gif', {type: 'image', mime: 'image/gif', uri: 'picked'}],
     ['audio/x-m4a', {type: 'audio', mime: 'audio/mp4', uri: 'picked'}],
     [undefined, {type: 'file', mime: 'application/octet-stream', uri: 'picked'}],
@@ -57,6 +64,12 @@ it.each([
     const {prepareFile} = loadPrepareFile();
 
     expect(await prepareFile({uri: 'picked', name: 'Order', mime})).toMatchObject(expectedFields);
+});
+
+it('moves a transcoded video into the directory that sign-out deletes', async () => {
+    const {prepareFile} = loadPrepareFile();
+
+    expect(await prepareFile({uri: 'picked', mime: 'video/quicktime'})).toMatchObject({uri: 'media/compressed.mp4'});
 });
 
 it.each(['image/jpeg', 'video/mp4'])('keeps undecodable %s content as a plain file', async (mime) => {

@@ -1,14 +1,14 @@
 import {randomUUID} from 'expo-crypto';
 import {File} from 'expo-file-system';
-import {getThumbnailAsync} from 'expo-video-thumbnails';
 import {Image} from 'react-native';
 import {getVideoMetaData, Image as ImageCompressor, Video as VideoCompressor} from 'react-native-compressor';
 
 import type {LocalFile} from '@services/media';
 
-import {createMediaCacheDirectory} from './cache_directory';
+import {createMediaCacheDirectory, moveToMediaCache} from './cache_directory';
 import {replaceExtension} from './file_name';
 import {stripJpegMetadata} from './jpeg_metadata';
+import {createVideoThumbnail} from './video_thumbnail';
 
 export type PickedAsset = {uri: string; name: string | undefined; mime: string | undefined};
 
@@ -53,9 +53,9 @@ async function preparePhoto(file: LocalFile): Promise<LocalFile> {
 /** Transcoding gives H.264 in MP4, which every channel accepts, and leaves the location behind. */
 async function prepareVideo(file: LocalFile): Promise<LocalFile> {
     const uri = await VideoCompressor.compress(file.uri, {compressionMethod: 'auto', maxSize: MAX_VIDEO_PIXELS});
-    const video = new File(uri);
-    // Unlike the video's metadata, its thumbnail has the rotation applied.
-    const [{width, height}, {duration}] = await Promise.all([getThumbnailAsync(uri), getVideoMetaData(uri)]);
+    const [{width, height}, {duration}] = await Promise.all([createVideoThumbnail(uri), getVideoMetaData(uri)]);
+    // On iOS the compressor returns its input when the transcoding fails.
+    const video = uri === file.uri ? new File(uri) : await moveToMediaCache(uri);
     const mime = video.type || file.mime;
     return {...replaceContent(file, video, mime), type: 'video', width, height, duration_s: Math.round(duration)};
 }
@@ -77,7 +77,7 @@ export async function prepareFile({uri, name, mime = 'application/octet-stream'}
 
     // Decoding is tried first, because the compressor raises a native exception on a corrupt file.
     if (file.mime.startsWith('video/')) {
-        const thumbnail = await getThumbnailAsync(uri).catch(() => null);
+        const thumbnail = await createVideoThumbnail(uri).catch(() => null);
         return thumbnail ? prepareVideo(file) : file;
     }
     if (PHOTO_MIMES.includes(file.mime) || file.mime === 'image/gif') {

@@ -11,6 +11,8 @@ import {Platform} from 'react-native';
 
 import type {Recording, VoiceRecorder} from '@services/media';
 
+import {moveToMediaCache} from './cache_directory';
+
 /** The low-quality preset records AMR on Android, which Instagram refuses and iOS cannot play. */
 const RECORDING_OPTIONS = {
     ...RecordingPresets.HIGH_QUALITY,
@@ -21,7 +23,7 @@ const RECORDING_OPTIONS = {
 const SILENCE_DECIBELS = -50;
 
 async function startRecording(): Promise<Recording> {
-    await setAudioModeAsync({allowsRecording: true, playsInSilentMode: true});
+    await setAudioModeAsync({allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix'});
     const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
     const recorder = new AudioModule.AudioRecorder({...RECORDING_OPTIONS, ...platformOptions});
 
@@ -58,7 +60,7 @@ async function startRecording(): Promise<Recording> {
             return {level, durationSeconds: durationMillis / 1000};
         },
         async stop() {
-            const file = await stopRecorder();
+            const file = await moveToMediaCache((await stopRecorder()).uri);
             return {id: randomUUID(), uri: file.uri, mime: 'audio/mp4', size_bytes: file.size};
         },
         async discard() {
