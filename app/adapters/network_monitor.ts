@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 
 import type {NetworkMonitor} from '@services/app_services';
 
@@ -13,6 +14,12 @@ export function createNetworkMonitor(): NetworkMonitor {
         if (isConnected !== null && isConnected !== isOnline) {
             isOnline = isConnected;
             listeners.forEach((listener) => listener());
+        }
+    });
+    // iOS reports no change to an app in the background.
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') {
+            void NetInfo.refresh();
         }
     });
     return {
