@@ -53,6 +53,8 @@ export function createAppConfig(root: string): ExpoConfig {
         },
         plugins: [
             '@config-plugins/react-native-webrtc',
+            // 425 Hz, 1 s on and 4 s off. react-native-incall-manager finds the file by this name.
+            ['expo-asset', {assets: [`${root}/assets/incallmanager_ringback.mp3`]}],
             ['expo-audio', {enableBackgroundPlayback: false}],
             ['expo-localization', {supportsRTL: true, supportedLocales: ['en', 'ar']}],
             ['expo-notifications', {icon: `${root}/assets/notification_icon.png`, color: PRIMARY_COLOR}],

@@ -12,7 +12,7 @@ let projectDirectory;
 
 const readProjectFile = (relativePath) => readFile(path.join(projectDirectory, relativePath), 'utf8');
 const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
-const findAll = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort();
+const findCaptures = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort();
 
 beforeAll(async () => {
     projectDirectory = await mkdtemp(path.join(tmpdir(), 'jawab-prebuild-'));
@@ -26,7 +26,7 @@ beforeAll(async () => {
 afterAll(() => rm(projectDirectory, {recursive: true}));
 
 it('asks Android for exactly the permissions in use', async () => {
-    const permissions = findAll(await readManifest(), /android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g);
+    const permissions = findCaptures(await readManifest(), /android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g);
 
     expect(permissions).toEqual([
         'ACCESS_NETWORK_STATE',
@@ -53,7 +53,7 @@ it.each([
 });
 
 it('asks iOS for exactly the permissions in use', async () => {
-    const keys = findAll(await readProjectFile('ios/Jawab/Info.plist'), /<key>NS(\w+)UsageDescription/g);
+    const keys = findCaptures(await readProjectFile('ios/Jawab/Info.plist'), /<key>NS(\w+)UsageDescription/g);
 
     // The development client adds LocalNetwork, and removes it again in a release build.
     expect(keys).toEqual(['Camera', 'LocalNetwork', 'Microphone', 'PhotoLibrary']);
@@ -62,7 +62,17 @@ it('asks iOS for exactly the permissions in use', async () => {
 it.each(['en', 'ar'])('explains each iOS permission in %s', async (language) => {
     const strings = await readProjectFile(`ios/Jawab/Supporting/${language}.lproj/InfoPlist.strings`);
 
-    expect(findAll(strings, /NS(\w+)UsageDescription/g)).toEqual(['Camera', 'Microphone', 'PhotoLibrary']);
+    expect(findCaptures(strings, /NS(\w+)UsageDescription/g)).toEqual(['Camera', 'Microphone', 'PhotoLibrary']);
+});
+
+it('bundles the ringback tone for Android', async () => {
+    expect(await readProjectFile('android/app/src/main/res/raw/incallmanager_ringback.mp3')).not.toBe('');
+});
+
+it('bundles the ringback tone for iOS', async () => {
+    expect(await readProjectFile('ios/Jawab.xcodeproj/project.pbxproj')).toContain(
+        'incallmanager_ringback.mp3 in Resources',
+    );
 });
 
 it('refuses unencrypted connections on iOS', async () => {

@@ -10,6 +10,9 @@ import type {CallAudio} from './call_audio';
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
 const RING_UNTIL_STOPPED = -1;
 
+/** The library documents `null`, which its typings omit. It restores the default route, where `false` skips a headset. */
+const speakerControl: {setForceSpeakerphoneOn(flag: boolean | null): void} = InCallManager;
+
 /** Android silences the microphone of a background app that has no foreground service. */
 function startForegroundService({title, body}: CallNotification): Promise<void> {
     const runUntilStopped = () => new Promise<void>(() => undefined);
@@ -37,12 +40,13 @@ export function createNativeCallAudio(getCallNotification: () => CallNotificatio
         },
         setRingbackEnabled(isEnabled) {
             if (isEnabled) {
-                InCallManager.startRingback('_DTMF_');
+                // assets/incallmanager_ringback.mp3. With any other value, iOS plays the Marimba ringtone.
+                InCallManager.startRingback('_BUNDLE_');
             } else {
                 InCallManager.stopRingback();
             }
         },
-        setSpeakerEnabled: (isEnabled) => InCallManager.setForceSpeakerphoneOn(isEnabled),
+        setSpeakerEnabled: (isEnabled) => speakerControl.setForceSpeakerphoneOn(isEnabled ? true : null),
         startSession() {
             InCallManager.start({media: 'audio'});
             if (Platform.OS === 'android') {
