@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {Directions, Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import {createStylesHook} from '@theme/theme_context';
 import {IconButton} from './icon_button';
 import {Text} from './text';
 import {Touchable} from './touchable';
+import {useAnnouncement} from './use_announcement';
 
 export type AlertCardActions = {onPress: () => void; onDismiss: () => void};
 
@@ -46,7 +47,7 @@ export function AlertCard({leading, caption, title, body, onPress, onDismiss}: P
     }, [isHeld]);
 
     const spokenLabel = [caption, title, body].join(', ');
-    useEffect(() => AccessibilityInfo.announceForAccessibility(spokenLabel), [spokenLabel]);
+    useAnnouncement(spokenLabel);
 
     const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);
     return (

@@ -32,12 +32,14 @@ const AVAILABILITY_MARKS = {
 const styles = StyleSheet.create({circle: {alignItems: 'center', justifyContent: 'center'}});
 
 export function Avatar({name, size, imageUrl, channel, availability, background = 'surface'}: Props) {
-    const avatarColors = getAvatarColors(name, useTheme().scheme);
+    const {colors, scheme} = useTheme();
+    const avatarColors = getAvatarColors(name, scheme);
     const initials = getInitials(name);
+    const backgroundColor = initials === '' ? colors.fill : avatarColors.background;
     const circle = {width: size, height: size, borderRadius: size / 2};
     const fontSize = Math.max(9, Math.round(size * 0.35));
     return (
-        <View aria-hidden style={[styles.circle, circle, {backgroundColor: avatarColors.background}]}>
+        <View aria-hidden style={[styles.circle, circle, {backgroundColor}]}>
             {initials === '' ? (
                 <Icon name='account' size={size * 0.55} />
             ) : (

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
 
 import {useLocale} from '@i18n/locale_context';
 
@@ -14,6 +14,7 @@ type Props = {
     body?: string;
     action?: {label: string; onPress: () => void};
     isError?: boolean;
+    refreshControl?: ScrollViewProps['refreshControl'];
 };
 
 /** The least height that the illustration and the title need, and what the other parts add to it. */
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
 });
 
 /** Fills its parent with an empty, error or no-access state. */
-export function EmptyState({icon, title, body, action, isError}: Props) {
+export function EmptyState({icon, title, body, action, isError, refreshControl}: Props) {
     // Above a small phone's keyboard, the illustration would push the text and the button out of view.
     const [hasIllustration, setHasIllustration] = useState(true);
     const minHeight = MIN_HEIGHTS.base + (body ? MIN_HEIGHTS.body : 0) + (action ? MIN_HEIGHTS.action : 0);
@@ -35,6 +36,7 @@ export function EmptyState({icon, title, body, action, isError}: Props) {
         <ScrollView
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps='handled'
+            refreshControl={refreshControl}
             onLayout={({nativeEvent}) => setHasIllustration(nativeEvent.layout.height >= minHeight)}
         >
             {hasIllustration ? (

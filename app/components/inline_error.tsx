@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Icon} from './icon';
 import {Text} from './text';
+import {useAnnouncement} from './use_announcement';
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: 6},
@@ -10,8 +11,9 @@ const styles = StyleSheet.create({
 });
 
 export function InlineError({message}: {message: string}) {
+    useAnnouncement(message);
     return (
-        <View accessible role='alert' aria-live='polite' style={styles.row}>
+        <View accessible role='alert' aria-label={message} style={styles.row}>
             <View style={styles.icon}>
                 <Icon name='alert-circle' size={16} color='error' />
             </View>

@@ -2,6 +2,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {getHitSlop, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {Icon, type IconName} from './icon';
 import {Text} from './text';
@@ -37,7 +38,12 @@ export function Notice({icon, message, action, style}: NoticeContent & {style?: 
             </Text>
             {action ? (
                 <Touchable hitSlop={getHitSlop(ACTION_HEIGHT)} onPress={action.onPress}>
-                    <Text size={14} weight='semibold' color='inverseLink'>
+                    <Text
+                        size={14}
+                        weight='semibold'
+                        color='inverseLink'
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                    >
                         {action.label}
                     </Text>
                 </Touchable>

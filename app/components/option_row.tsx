@@ -36,9 +36,17 @@ const styles = StyleSheet.create({
         paddingVertical: 6,
     },
     leading: {minWidth: ICON_SIZE, alignItems: 'center'},
-    describedTexts: {paddingVertical: 3},
     texts: {flexGrow: 1, flexShrink: 1},
-    value: {flexShrink: 1, maxWidth: '62%'},
+    describedTexts: {paddingVertical: 3},
+    // A value that does not fit beside its label moves below it.
+    labelAndValue: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 12,
+    },
+    line: {maxWidth: '100%'},
     chevron: {marginStart: -6, marginEnd: -4},
 });
 
@@ -51,20 +59,22 @@ export function OptionRow(props: Props) {
             {icon ? <Icon name={icon} size={ICON_SIZE} color={isDestructive ? 'error' : 'secondaryText'} /> : null}
             {leading && !icon ? <View style={styles.leading}>{leading}</View> : null}
             <View style={[styles.texts, description ? styles.describedTexts : null]}>
-                <Text color={isDestructive ? 'error' : 'title'} direction='content'>
-                    {label}
-                </Text>
+                <View style={styles.labelAndValue}>
+                    <Text color={isDestructive ? 'error' : 'title'} direction='content' style={styles.line}>
+                        {label}
+                    </Text>
+                    {value ? (
+                        <Text size={14} color='secondaryText' direction='content' numberOfLines={1} style={styles.line}>
+                            {value}
+                        </Text>
+                    ) : null}
+                </View>
                 {description ? (
-                    <Text size={13} color='secondaryText' direction='content' numberOfLines={2}>
+                    <Text size={13} color='secondaryText' direction='content' numberOfLines={3}>
                         {description}
                     </Text>
                 ) : null}
             </View>
-            {value ? (
-                <Text size={14} color='secondaryText' direction='content' numberOfLines={1} style={styles.value}>
-                    {value}
-                </Text>
-            ) : null}
             {trailing}
             {isSelected ? <Icon name='check' size={ICON_SIZE} color='link' /> : null}
             {hasChevron ? (

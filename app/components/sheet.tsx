@@ -1,5 +1,5 @@
 import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ import {BackButton} from './header_bar';
 import {useKeyboardHeight} from './keyboard/keyboard_height';
 import {KeyboardInset} from './keyboard/keyboard_inset';
 import {useCoverBackground} from './modal_background';
-import {SheetBackdrop, SheetBackground, SheetHandle} from './sheet_parts';
+import {SheetBackdrop, SheetBackground, SheetFooter, SheetHandle} from './sheet_parts';
 import {Text} from './text';
 import {useToastStore} from './toast/toast_store';
 import {useFieldReveal} from './use_field_reveal';
@@ -25,6 +25,8 @@ type Props = {
     /** Shows a back button, for a second page in the same sheet. Android's back key calls it too. */
     onBack?: () => void;
     headerAction?: ReactNode;
+    /** Stays visible below `children` while they scroll. Not for a sheet with `hasTextInput`. */
+    footer?: ReactNode;
     /** Opens at full height, so that a field near the top stays visible above the keyboard. */
     hasTextInput?: boolean;
     /** Rendered in a portal: the account's hooks work there, the screen's navigation hooks do not. */
@@ -49,12 +51,14 @@ const styles = StyleSheet.create({
 });
 
 /** Its content is inset by 4 points, so a child that pads itself by `GUTTER` lines up with the title. */
-export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInput, children}: Props) {
+export function Sheet({isOpen, onClose, title, onBack, headerAction, footer, hasTextInput, children}: Props) {
     const insets = useSafeAreaInsets();
     const topInset = insets.top + TOP_GAP;
     const maxHeight = useSafeAreaFrame().height - topInset;
     const keyboardHeight = useKeyboardHeight();
     const {scrollViewRef, contentRef, revealField, trackScrollOffset, setVisibleHeight} = useFieldReveal();
+    const [footerHeight, setFooterHeight] = useState(0);
+    const bottomInset = footer ? footerHeight : insets.bottom;
     const toastStore = useToastStore();
     const modalRef = useRef<BottomSheetModal>(null);
     // The modal cannot be presented again after dismiss() has been called on it while already dismissed.
@@ -123,8 +127,13 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, hasTextInpu
                     <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
                 </View>
                 {/* The fields are not BottomSheetTextInputs, or the sheet would avoid the keyboard a second time. */}
-                {hasTextInput ? <KeyboardInset background='transparent' /> : <View style={{height: insets.bottom}} />}
+                {hasTextInput ? <KeyboardInset background='transparent' /> : <View style={{height: bottomInset}} />}
             </BottomSheetScrollView>
+            {footer ? (
+                <SheetFooter height={footerHeight} onHeightChange={setFooterHeight}>
+                    {footer}
+                </SheetFooter>
+            ) : null}
         </BottomSheetModal>
     );
 }

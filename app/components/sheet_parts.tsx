@@ -4,7 +4,9 @@ import {
     type BottomSheetBackdropProps,
     type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useLocale} from '@i18n/locale_context';
 import {RADII} from '@theme/dimensions';
@@ -12,7 +14,7 @@ import {createStylesHook} from '@theme/theme_context';
 
 import {Touchable} from './touchable';
 
-// The library's own background and handle are screen reader stops with English labels and no action.
+type FooterProps = {height: number; onHeightChange: (height: number) => void; children: ReactNode};
 
 const useStyles = createStylesHook(({colors}) => ({
     fill: {flex: 1},
@@ -24,8 +26,10 @@ const useStyles = createStylesHook(({colors}) => ({
     },
     handle: {alignItems: 'center', paddingTop: 8},
     indicator: {width: 40, height: 4, borderRadius: 2, backgroundColor: colors.divider},
+    footer: {paddingHorizontal: 20, paddingTop: 8, backgroundColor: colors.surface},
 }));
 
+// The library's own background and handle are screen reader stops with English labels and no action.
 export function SheetBackground({style}: BottomSheetBackgroundProps) {
     return <View style={[style, useStyles().background]} />;
 }
@@ -35,6 +39,20 @@ export function SheetHandle() {
     return (
         <View style={styles.handle}>
             <View style={styles.indicator} />
+        </View>
+    );
+}
+
+/** Overlaps the last `height` points of the scroll view, because the sheet sizes itself by that view's content alone. */
+export function SheetFooter({height, onHeightChange, children}: FooterProps) {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    return (
+        <View
+            style={[styles.footer, {marginTop: -height, paddingBottom: insets.bottom + 12}]}
+            onLayout={({nativeEvent}) => onHeightChange(Math.round(nativeEvent.layout.height))}
+        >
+            {children}
         </View>
     );
 }

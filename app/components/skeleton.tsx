@@ -7,6 +7,8 @@ import {useTheme} from '@theme/theme_context';
 
 type BlockProps = {width: DimensionValue; height: number; radius?: number};
 
+type ListProps = {avatarSize?: number; rowCount?: number};
+
 const ROW_LINE_WIDTHS = [
     ['42%', '84%'],
     ['56%', '66%'],
@@ -16,6 +18,9 @@ const ROW_LINE_WIDTHS = [
     ['40%', '70%'],
     ['52%', '88%'],
     ['44%', '62%'],
+    ['58%', '80%'],
+    ['38%', '72%'],
+    ['50%', '60%'],
 ] as const;
 
 const styles = StyleSheet.create({
@@ -39,10 +44,10 @@ export function Skeleton({children}: {children: ReactNode}) {
     );
 }
 
-export function ListSkeleton({avatarSize = 40}: {avatarSize?: number}) {
+export function ListSkeleton({avatarSize = 40, rowCount = ROW_LINE_WIDTHS.length}: ListProps) {
     return (
         <Skeleton>
-            {ROW_LINE_WIDTHS.map(([titleWidth, subtitleWidth]) => (
+            {ROW_LINE_WIDTHS.slice(0, rowCount).map(([titleWidth, subtitleWidth]) => (
                 <View key={titleWidth} style={styles.row}>
                     <SkeletonBlock width={avatarSize} height={avatarSize} />
                     <View style={styles.lines}>

@@ -11,6 +11,9 @@ const LINE_HEIGHTS = {11: 16, 12: 17, 13: 19, 14: 20, 15: 21, 16: 23, 17: 24, 20
 export type FontSize = keyof typeof LINE_HEIGHTS;
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+/** The 200% that WCAG asks for. iOS goes up to 357%, at which one word no longer fits a line. */
+export const FONT_SCALE_LIMIT = 2;
+
 /** For text in a control whose height is fixed: bar labels, badges, chips. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
 
