@@ -39,7 +39,7 @@ it.each(['$& $1', '%{extension}', '{{contact.name}}'])('inserts the parameter %s
 it("words an error with the error's parameters", () => {
     const error = new DomainError('attachment_too_large', 'size_bytes exceeds the limit', {limit: 5});
 
-    expect(LOCALES.en.describeError(error)).toBe('This file is over the 5 MB limit');
+    expect(LOCALES.en.describeError(error)).toBe('This file is over the 5 MB limit. Choose a smaller one.');
 });
 
 it.each([

@@ -1,17 +1,21 @@
 import type {MessageCatalog} from '../message_catalog';
 
+const INCOMING_CALL = {en: 'Incoming call', ar: 'مكالمة واردة'};
+const NO_ANSWER = {en: 'No answer', ar: 'لا يوجد رد'};
+
 export const calls = {
-    line_disconnected: {en: 'Not connected', ar: 'غير متصل'},
+    // These follow the extension, whose Arabic name is feminine.
+    line_disconnected: {en: 'Not connected', ar: 'غير متصلة'},
     line_connecting: {en: 'Connecting…', ar: 'جارٍ الاتصال بالخط…'},
-    line_connected: {en: 'Connected', ar: 'متصل'},
+    line_connected: {en: 'Connected', ar: 'متصلة'},
     line_failed: {en: 'Connection failed', ar: 'تعذّر الاتصال بالخط'},
-    line_unconfigured: {en: 'Not set up. Ask your admin', ar: 'غير مجهَّز. تواصل مع المدير'},
-    noExtensionStatus: {en: 'No extension', ar: 'بلا تحويلة'},
+    line_unconfigured: {en: 'Not set up. Ask your admin', ar: 'غير مجهَّزة. تواصل مع المدير'},
+    noExtensionStatus: {en: 'Ask your admin for an extension', ar: 'اطلب تحويلة من المدير'},
     lineNotConnected: {en: 'Phone line not connected', ar: 'خط الهاتف غير متصل'},
 
     call: {en: 'Call', ar: 'اتصال'},
     paste: {en: 'Paste', ar: 'لصق'},
-    deleteDigit: {en: 'Delete digit', ar: 'حذف رقم'},
+    deleteDigit: {en: 'Delete digit', ar: 'حذف آخر رقم'},
     enterNumber: {en: 'Enter a number', ar: 'أدخل رقمًا'},
     plusHint: {en: 'Hold for plus', ar: 'اضغط مطوّلًا لإدخال علامة الزائد'},
     clearHint: {en: 'Hold to clear the number', ar: 'اضغط مطوّلًا لمسح الرقم'},
@@ -22,16 +26,16 @@ export const calls = {
     openKeypad: {en: 'Open keypad', ar: 'فتح لوحة الأرقام'},
     hiddenNumber: {en: 'Hidden number', ar: 'رقم محجوب'},
     cannotCallHiddenNumber: {en: "A hidden number can't be called back", ar: 'لا يمكن معاودة الاتصال برقم محجوب'},
-    direction_in: {en: 'Incoming call', ar: 'مكالمة واردة'},
+    direction_in: INCOMING_CALL,
     direction_out: {en: 'Outgoing call', ar: 'مكالمة صادرة'},
     outcome_missed: {en: 'Missed', ar: 'فائتة'},
     outcome_declined: {en: 'Declined', ar: 'مرفوضة'},
-    outcome_busy: {en: 'Busy', ar: 'مشغول'},
+    outcome_busy: {en: 'Busy', ar: 'الخط مشغول'},
     outcome_cancelled: {en: 'Cancelled', ar: 'ملغاة'},
-    outcome_unanswered: {en: 'No answer', ar: 'لا يوجد رد'},
+    outcome_unanswered: NO_ANSWER,
     outcome_failed: {en: 'Failed', ar: 'لم تتم'},
 
-    phase_incoming: {en: 'Incoming call', ar: 'مكالمة واردة'},
+    phase_incoming: INCOMING_CALL,
     phase_calling: {en: 'Calling…', ar: 'جارٍ الاتصال…'},
     phase_ringing: {en: 'Ringing…', ar: 'جارٍ الرنين…'},
     phase_answering: {en: 'Connecting…', ar: 'جارٍ التوصيل…'},
@@ -40,13 +44,13 @@ export const calls = {
     ended_remote_hangup: {en: 'They hung up', ar: 'أنهى الطرف الآخر المكالمة'},
     ended_busy: {en: 'The number is busy', ar: 'الرقم مشغول'},
     ended_rejected: {en: 'Call declined', ar: 'رُفضت المكالمة'},
-    ended_unanswered: {en: 'No answer', ar: 'لا يوجد رد'},
+    ended_unanswered: NO_ANSWER,
     ended_unknown_number: {en: "This number can't be reached", ar: 'لا يمكن الوصول إلى هذا الرقم'},
-    ended_microphone_denied: {en: 'Microphone access is off', ar: 'الوصول إلى الميكروفون متوقف'},
+    ended_microphone_denied: {en: 'Microphone access is off', ar: 'إذن الميكروفون غير مفعّل'},
     ended_connection_lost: {en: 'Connection lost', ar: 'انقطع الاتصال'},
     ended_failed: {en: 'Call failed', ar: 'تعذّر إجراء المكالمة'},
     microphoneHelp: {
-        en: "Allow the microphone for Jawab in your phone's settings, so that the other person can hear you.",
+        en: "Allow the microphone for Jawab in your phone's settings so that you can be heard.",
         ar: 'اسمح لتطبيق جواب باستخدام الميكروفون من إعدادات هاتفك ليسمعك الطرف الآخر.',
     },
 
@@ -57,8 +61,7 @@ export const calls = {
     mute: {en: 'Mute', ar: 'كتم'},
     unmute: {en: 'Unmute', ar: 'إلغاء الكتم'},
     speaker: {en: 'Speaker', ar: 'مكبر الصوت'},
-    showTones: {en: 'Keys', ar: 'الأرقام'},
-    hideTones: {en: 'Hide keys', ar: 'إخفاء الأرقام'},
+    hideTones: {en: 'Hide keypad', ar: 'إخفاء اللوحة'},
     minimize: {en: 'Minimise call', ar: 'تصغير المكالمة'},
     returnToCall: {en: 'Return to call', ar: 'العودة إلى المكالمة'},
     alreadyInCall: {en: 'End this call before starting another', ar: 'أنهِ هذه المكالمة قبل بدء أخرى'},

@@ -9,6 +9,7 @@ export const common = {
     copy: {en: 'Copy', ar: 'نسخ'},
     delete: {en: 'Delete', ar: 'حذف'},
     done: {en: 'Done', ar: 'تم'},
+    email: {en: 'Email', ar: 'البريد الإلكتروني'},
     loading: {en: 'Loading', ar: 'جارٍ التحميل'},
     loadFailed: {en: "Couldn't load this", ar: 'تعذّر التحميل'},
     openSystemSettings: {en: 'Open settings', ar: 'فتح الإعدادات'},

@@ -22,8 +22,8 @@ export const composer = {
     },
     noMatchingSavedReply: {en: 'No saved reply starts with %{query}', ar: 'لا يوجد رد محفوظ يبدأ بـ %{query}'},
     mention: {en: 'Mention a colleague', ar: 'الإشارة إلى زميل'},
-    noColleagues: {en: 'No colleague has access to customers', ar: 'لا يوجد زميل لديه صلاحية الوصول إلى العملاء'},
-    noMatchingColleague: {en: 'No colleague matches %{query}', ar: 'لا يوجد زميل يطابق %{query}'},
+    noColleagues: {en: 'No colleague has access to customers', ar: 'لا أحد من زملائك لديه صلاحية الوصول إلى العملاء'},
+    noMatchingColleague: {en: 'No colleague matches %{query}', ar: 'لا يوجد اسم يطابق %{query}'},
     suggestionsLoading: {en: 'Loading…', ar: 'جارٍ التحميل…'},
 
     nearLimit: {en: 'Close to the length limit', ar: 'اقتربت من الحد الأقصى للطول'},
@@ -55,11 +55,11 @@ export const composer = {
     windowClosed: {en: 'Reply window closed', ar: 'انتهت مهلة الرد'},
     windowClosedWithTemplates: {
         en: 'The customer has not written for 24 hours, so WhatsApp allows only templates.',
-        ar: 'لا يسمح واتساب إلا بالقوالب المعتمدة إذا لم يراسلك العميل خلال 24 ساعة.',
+        ar: 'لم تصل رسالة من العميل منذ 24 ساعة، فلا يسمح واتساب إلا بالقوالب.',
     },
     windowClosedWithoutTemplates: {
         en: '%{channel} allows replies for 24 hours. You can reply once the customer writes again.',
-        ar: 'يتيح %{channel} الرد خلال 24 ساعة فقط. يمكنك الرد عندما يراسلك العميل من جديد.',
+        ar: 'يتيح %{channel} الرد خلال 24 ساعة فقط. يمكنك الرد عند وصول رسالة جديدة من العميل.',
     },
     draftKept: {en: 'Your draft is kept', ar: 'مسودتك محفوظة'},
     writeNote: {en: 'Write a note', ar: 'كتابة ملاحظة'},

@@ -15,11 +15,11 @@ export const conversation = {
         en: {one: '%{name} and 1 other are viewing', other: '%{name} and %{count} others are viewing'},
         ar: {
             zero: 'مفتوحة الآن لدى %{name}',
-            one: 'مفتوحة لدى %{name} وزميل آخر',
-            two: 'مفتوحة لدى %{name} وزميلين آخرين',
-            few: 'مفتوحة لدى %{name} و%{count} زملاء',
-            many: 'مفتوحة لدى %{name} و%{count} زميلًا',
-            other: 'مفتوحة لدى %{name} و%{count} زميل',
+            one: 'مفتوحة لدى %{name} وشخص آخر',
+            two: 'مفتوحة لدى %{name} وشخصين آخرين',
+            few: 'مفتوحة لدى %{name} و%{count} أشخاص آخرين',
+            many: 'مفتوحة لدى %{name} و%{count} شخصًا آخر',
+            other: 'مفتوحة لدى %{name} و%{count} شخص آخر',
         },
     },
 
@@ -41,21 +41,20 @@ export const conversation = {
     assign: {en: 'Assign', ar: 'الإسناد'},
     assignToMe: {en: 'Assign to me', ar: 'إسناد إليّ'},
     unassign: {en: 'Unassign', ar: 'إلغاء الإسناد'},
-    unassigned: {en: 'Unassigned', ar: 'غير مسندة'},
     colleagues: {en: 'Colleagues', ar: 'الزملاء'},
     teams: {en: 'Teams', ar: 'الفرق'},
     autoAssign: {en: 'Goes to an available member', ar: 'تُسند تلقائيًا إلى عضو متاح'},
-    searchAssignees: {en: 'Search colleagues and teams', ar: 'ابحث في الزملاء والفرق'},
+    searchAssignees: {en: 'Search colleagues and teams', ar: 'ابحث عن زميل أو فريق'},
     assigneeLocked: {
         en: 'A colleague has this conversation. Only they or a supervisor can reassign it.',
-        ar: 'هذه المحادثة لدى أحد زملائك، وإعادة إسنادها متاحة له أو للمشرف فقط.',
+        ar: 'هذه المحادثة لدى أحد زملائك. لإعادة إسنادها، تواصل مع من يتولاها أو مع المشرفين.',
     },
     noMatches: {en: 'Nothing matches. Try another word.', ar: 'لا توجد نتائج. جرّب كلمة أخرى.'},
     searchForMore: {en: 'Search to find the rest.', ar: 'ابحث للوصول إلى البقية.'},
 
     priority: {en: 'Priority', ar: 'الأولوية'},
     labels: {en: 'Labels', ar: 'التصنيفات'},
-    searchLabels: {en: 'Search labels', ar: 'ابحث في التصنيفات'},
+    searchLabels: {en: 'Search labels', ar: 'ابحث عن تصنيف'},
     noLabels: {
         en: 'No labels yet. Your workspace admin can add them.',
         ar: 'لا توجد تصنيفات بعد. يمكن لمدير مساحة العمل إضافتها.',
@@ -73,7 +72,7 @@ export const conversation = {
 
     runMacro: {en: 'Run macro', ar: 'تشغيل ماكرو'},
     confirmMacro: {en: 'Run this macro', ar: 'تشغيل هذا الماكرو'},
-    searchMacros: {en: 'Search macros', ar: 'ابحث في وحدات الماكرو'},
+    searchMacros: {en: 'Search macros', ar: 'ابحث عن ماكرو'},
     noMacros: {
         en: 'No macros yet. Your workspace admin can add them.',
         ar: 'لا توجد وحدات ماكرو بعد. يمكن لمدير مساحة العمل إضافتها.',
@@ -95,7 +94,7 @@ export const conversation = {
         ar: 'أُسندت إلى أحد زملائك أو حُذفت.',
     },
     goBack: {en: 'Go back', ar: 'العودة'},
-    unsentTitle: {en: "What you haven't sent", ar: 'ما لم ترسله'},
+    unsentTitle: {en: "What you haven't sent", ar: 'رسائلك غير المرسلة'},
     draftReply: {en: 'Draft reply', ar: 'مسودة رد'},
     draftNote: {en: 'Draft note', ar: 'مسودة ملاحظة'},
     unsentReply: {en: 'Unsent reply', ar: 'رد غير مرسل'},
@@ -103,5 +102,5 @@ export const conversation = {
     discard: {en: 'Discard', ar: 'حذف'},
     confirmDiscard: {en: 'Discard message', ar: 'حذف الرسالة'},
     discardTitle: {en: 'Discard this message?', ar: 'حذف هذه الرسالة؟'},
-    discardBody: {en: "You won't be able to get it back.", ar: 'لن تتمكن من استعادتها.'},
+    discardBody: {en: "You won't be able to get it back.", ar: 'لا يمكن استعادتها بعد الحذف.'},
 } satisfies MessageCatalog;

@@ -27,16 +27,17 @@ export const channel = {
     webchat: {en: 'Website', ar: 'الموقع'},
 } satisfies Record<ChannelType, MessageEntry>;
 
+// Arabic adjectives and job titles have a gender, and a person's is unknown, so these two catalogs use neither.
 export const availability = {
-    online: {en: 'Online', ar: 'متصل'},
-    busy: {en: 'Busy', ar: 'مشغول'},
-    offline: {en: 'Offline', ar: 'غير متصل'},
+    online: {en: 'Online', ar: 'على اتصال'},
+    busy: {en: 'Busy', ar: 'في مهمة'},
+    offline: {en: 'Offline', ar: 'دون اتصال'},
 } satisfies Record<Availability, MessageEntry>;
 
 export const role = {
-    agent: {en: 'Agent', ar: 'موظف خدمة'},
-    supervisor: {en: 'Supervisor', ar: 'مشرف'},
-    restricted: {en: 'Staff', ar: 'موظف'},
+    agent: {en: 'Agent', ar: 'خدمة العملاء'},
+    supervisor: {en: 'Supervisor', ar: 'الإشراف'},
+    restricted: {en: 'Staff', ar: 'فريق العمل'},
 } satisfies Record<Role, MessageEntry>;
 
 /** Each language is named in itself. */

@@ -21,8 +21,8 @@ export const notifications = {
     switchAndOpen: {en: 'Tap to switch account and open', ar: 'اضغط لتبديل الحساب والفتح'},
     dismiss: {en: 'Dismiss alert', ar: 'إغلاق التنبيه'},
     unknownAccount: {
-        en: 'That notification is for an account that is no longer on this phone.',
-        ar: 'هذا الإشعار لحساب لم يعد موجودًا على هذا الهاتف.',
+        en: "That notification's account is no longer on this phone. Add it again in Settings.",
+        ar: 'هذا الإشعار لحساب لم يعد موجودًا على هذا الهاتف. أضفه من الإعدادات.',
     },
 } satisfies MessageCatalog;
 
@@ -30,7 +30,7 @@ export const alertKind = {
     assigned: {en: 'Assigned to you', ar: 'أُسندت إليك'},
     snooze_ended: {en: 'Snooze ended', ar: 'انتهى التأجيل'},
     new_message: {en: 'New message', ar: 'رسالة جديدة'},
-    unassigned: {en: 'New unassigned conversation', ar: 'محادثة جديدة غير مسندة'},
+    unassigned: notifications.unassigned,
     mention: {en: 'You were mentioned in a note', ar: 'أُشير إليك في ملاحظة'},
     member_message: {en: 'Team message', ar: 'رسالة من الفريق'},
 } satisfies Record<AlertKind, MessageEntry>;

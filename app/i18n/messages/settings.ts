@@ -12,12 +12,12 @@ export const settings = {
     signingOut: {en: 'Signing out…', ar: 'جارٍ تسجيل الخروج…'},
     signOutTitle: {en: 'Sign out of %{workspace}?', ar: 'تسجيل الخروج من %{workspace}؟'},
     signOutBody: {
-        en: "This account's drafts and saved conversations are removed from this phone, and its notifications stop.",
+        en: "This account's drafts and saved conversations will be removed from this phone, and its notifications will stop.",
         ar: 'ستُحذف مسودات هذا الحساب ومحادثاته المحفوظة من هذا الهاتف، وتتوقف إشعاراته.',
     },
     signOutOffline: {
         en: "There's no connection, so your team won't see you go offline.",
-        ar: 'لا يوجد اتصال، لذا لن تتغيّر حالتك عند فريقك إلى «غير متصل».',
+        ar: 'لا يوجد اتصال، لذا ستبقى حالتك عند فريقك كما هي.',
     },
     signOutUnsent: {
         en: {
@@ -43,7 +43,7 @@ export const accounts = {
         en: 'Each account keeps its own drafts and unsent messages. You get notifications for all of them.',
         ar: 'لكل حساب مسوداته ورسائله غير المرسلة، وتصلك إشعارات الحسابات كلها.',
     },
-    offline: {en: "You're offline. Reconnect to switch accounts.", ar: 'لا يوجد اتصال. يلزم الاتصال لتبديل الحساب.'},
+    offline: {en: "You're offline. Reconnect to switch accounts.", ar: 'لا يوجد اتصال. اتصل بالإنترنت لتبديل الحساب.'},
     add: {en: 'Add account', ar: 'إضافة حساب'},
     addBody: {
         en: 'Sign in to another account or workspace. You stay signed in as %{name}.',
@@ -56,7 +56,7 @@ export const accounts = {
     removeNamed: {en: 'Remove %{name}', ar: 'إزالة %{name}'},
     removeTitle: {en: 'Remove %{name}?', ar: 'إزالة حساب %{name}؟'},
     removeBody: {
-        en: "This account's drafts and unsent messages are deleted from this phone, and its notifications stop.",
+        en: "This account's drafts and unsent messages will be deleted from this phone, and its notifications will stop.",
         ar: 'ستُحذف مسودات هذا الحساب ورسائله غير المرسلة من هذا الهاتف، وتتوقف إشعاراته.',
     },
 } satisfies MessageCatalog;

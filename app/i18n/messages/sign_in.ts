@@ -1,4 +1,5 @@
 import type {MessageCatalog} from '../message_catalog';
+import {common} from './common';
 
 export const signIn = {
     title: {en: 'Sign in to Jawab', ar: 'تسجيل الدخول إلى جواب'},
@@ -7,11 +8,12 @@ export const signIn = {
         ar: 'استخدم الحساب الذي أنشأه لك مدير مساحة العمل.',
     },
     expiredSubtitle: {
-        en: 'Your session has ended. Sign in again: your drafts and unsent messages are kept.',
+        en: 'Your session has ended. Sign in again. Your drafts and unsent messages are safe.',
         ar: 'انتهت جلستك. سجّل الدخول من جديد، فمسوداتك ورسائلك غير المرسلة محفوظة.',
     },
     address: {en: 'Workspace address', ar: 'عنوان مساحة العمل'},
-    email: {en: 'Email', ar: 'البريد الإلكتروني'},
+    exampleAddress: {en: 'chat.company.com', ar: 'chat.company.com'},
+    email: common.email,
     password: {en: 'Password', ar: 'كلمة المرور'},
     showPassword: {en: 'Show password', ar: 'إظهار كلمة المرور'},
     hidePassword: {en: 'Hide password', ar: 'إخفاء كلمة المرور'},
@@ -22,7 +24,7 @@ export const signIn = {
     forgotPassword: {en: 'Forgot password?', ar: 'نسيت كلمة المرور؟'},
     resetSent: {
         en: 'If %{email} has an account, a link to set a new password is on its way.',
-        ar: 'إن كان للبريد %{email} حساب، فسيصله رابط لتعيين كلمة مرور جديدة.',
+        ar: 'إن وُجد حساب بالبريد %{email}، فسيصلك رابط لتعيين كلمة مرور جديدة.',
     },
-    savedAccounts: {en: 'Or continue as', ar: 'أو تابع باسم'},
+    savedAccounts: {en: 'Or continue as', ar: 'أو المتابعة بحساب'},
 } satisfies MessageCatalog;

@@ -2,7 +2,7 @@ import type {MessageCatalog} from '../message_catalog';
 
 export const team = {
     title: {en: 'Members', ar: 'الأعضاء'},
-    onlineCount: {en: '%{online} of %{total} online', ar: 'المتصلون %{online} من %{total}'},
+    onlineCount: {en: '%{online} of %{total} online', ar: '%{online} من %{total} على اتصال'},
     searchPlaceholder: {en: 'Search members', ar: 'ابحث عن عضو'},
     ownMessage: {en: 'You: %{text}', ar: 'أنت: %{text}'},
     emptyTitle: {en: 'No colleagues yet', ar: 'لا يوجد زملاء بعد'},

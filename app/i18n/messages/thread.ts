@@ -3,7 +3,7 @@ import type {MessageCatalog} from '../message_catalog';
 // The Arabic system lines use verbal nouns, because a conjugated verb would need the actor's gender.
 export const thread = {
     private: {en: 'Private', ar: 'خاص'},
-    formerColleague: {en: 'Former colleague', ar: 'زميل سابق'},
+    formerColleague: {en: 'Former colleague', ar: 'حساب سابق'},
     template: {en: 'Template · %{name}', ar: 'قالب · %{name}'},
     unsupported: {
         en: "This kind of message can't be shown here. Ask the customer to send it another way.",
@@ -44,7 +44,10 @@ export const thread = {
     messageOptions: {en: 'Message', ar: 'الرسالة'},
     noteOptions: {en: 'Private note', ar: 'ملاحظة خاصة'},
     quote: {en: 'Quote', ar: 'اقتباس'},
-    linkFailed: {en: 'No app on this phone can open this', ar: 'لا يوجد على هذا الهاتف تطبيق يفتح هذا الرابط'},
+    linkFailed: {
+        en: 'No app on this phone can open this. Copy it instead.',
+        ar: 'لا يوجد على هذا الهاتف تطبيق يفتح هذا الرابط. يمكنك نسخه.',
+    },
 
     loadingMore: {en: 'Loading more messages', ar: 'جارٍ تحميل مزيد من الرسائل'},
     moreWhenOnline: {en: 'More messages load when you reconnect', ar: 'تُحمَّل بقية الرسائل عند عودة الاتصال'},

@@ -3,6 +3,7 @@ import {Linking, StyleSheet, View} from 'react-native';
 import type {Call} from '@actions/phone/call';
 import {useCallControls} from '@actions/phone/use_call_controls';
 import {usePlaceCall} from '@actions/use_place_call';
+import {useShowError} from '@components/toast/toast_store';
 import {useLocale} from '@i18n/locale_context';
 
 import {CALL_BUTTON_WIDTH, CallButton} from './call_button';
@@ -21,10 +22,11 @@ function EndedCallActions({call}: {call: Call}) {
     const {translate} = useLocale();
     const {dismissEndedCall} = useCallControls();
     const placeCall = usePlaceCall();
+    const showError = useShowError();
 
     function openSettings() {
         dismissEndedCall();
-        void Linking.openSettings();
+        Linking.openSettings().catch(showError);
     }
 
     function renderNextStep() {
@@ -97,7 +99,7 @@ export function CallActions({call, isShowingTones, onToggleTones}: Props) {
                 />
                 <CallButton
                     icon='dialpad'
-                    label={translate('calls.showTones')}
+                    label={translate('tabs.keypad')}
                     isDisabled={!isConnected}
                     onPress={onToggleTones}
                 />

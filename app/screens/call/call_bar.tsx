@@ -25,6 +25,7 @@ const TEXT_PROPS = {
 
 const useStyles = createStylesHook(({colors}) => ({
     bar: {
+        zIndex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 12,

@@ -1,6 +1,6 @@
-import {useEffect, useEffectEvent, useMemo, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {usePhoneState} from '@actions/phone/phone_store';
 import {useCallControls} from '@actions/phone/use_call_controls';
@@ -45,17 +45,18 @@ export function CallScreenHost({children}: Props) {
     );
 }
 
-/** Shows a minimized call as a bar above `children`. The bar then takes over the top safe-area inset. */
+/**
+ * Shows a minimized call as a bar above `children`, whose own padding for the status bar moves under the bar. The
+ * safe-area insets stay as they are, because a sheet that a screen opens still covers the whole window.
+ */
 export function CallBarHost({children}: Props) {
     const minimizedCall = usePhoneState(({call}) => (call?.isMinimized ? call : null));
     const insets = useSafeAreaInsets();
-    const hasBar = minimizedCall !== null;
-    const contentInsets = useMemo(() => (hasBar ? {...insets, top: 0} : insets), [hasBar, insets]);
 
     return (
         <View style={styles.fill}>
-            {hasBar ? <CallBar call={minimizedCall} /> : null}
-            <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+            {minimizedCall ? <CallBar call={minimizedCall} /> : null}
+            <View style={[styles.fill, minimizedCall && {marginTop: -insets.top}]}>{children}</View>
         </View>
     );
 }

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {AccessibilityInfo, Linking, Platform} from 'react-native';
 
+import {pressBackKey} from '@test/app/back_key';
 import {CUSTOMER_NUMBER, dialNumber, launchConnected, pressKeys, waitForCallLogs} from '@test/app/phone_actions';
 import {openTab, pressButton, pressByRole} from '@test/app/user_actions';
 import {waitUntil} from '@test/wait_until';
@@ -61,6 +62,7 @@ describe('an outgoing call', () => {
     it('explains a denied microphone and opens the system settings', async () => {
         const {phoneLine} = await launchConnected('Keypad');
         phoneLine.denyMicrophone();
+        Linking.openSettings.mockResolvedValue(undefined);
         await dialNumber('204');
         await screen.findByText(/^Allow the microphone for Jawab/);
 
@@ -86,7 +88,7 @@ describe('a connected call', () => {
     it('sends tones', async () => {
         const {phoneLine} = await startConnectedCall();
 
-        await pressButton('Keys');
+        await pressButton('Keypad');
         await pressKeys('1#');
 
         expect(phoneLine.sentTones).toEqual(['1', '#']);
@@ -122,11 +124,45 @@ describe('a connected call', () => {
     });
 });
 
+describe("Android's back key", () => {
+    let platformName;
+    beforeEach(() => {
+        platformName = jest.replaceProperty(Platform, 'OS', 'android');
+    });
+    afterEach(() => platformName.restore());
+
+    it('minimizes a call', async () => {
+        await startConnectedCall();
+
+        pressBackKey();
+
+        expect(await screen.findByRole('button', {name: /^Return to call/})).toBeOnTheScreen();
+    });
+
+    it("closes a call's keypad first", async () => {
+        await startConnectedCall();
+        await pressButton('Keypad');
+        await screen.findByRole('button', {name: 'Hide keypad'});
+
+        pressBackKey();
+
+        expect(await screen.findByRole('switch', {name: 'Mute'})).toBeOnTheScreen();
+    });
+});
+
 describe('an incoming call', () => {
     it('names the customer', async () => {
         await startIncomingCall();
 
         expect(await screen.findByRole('heading', {name: 'Noura Al-Salem'})).toBeOnTheScreen();
+    });
+
+    it('is announced by the screen reader', async () => {
+        AccessibilityInfo.announceForAccessibility.mockClear();
+
+        await startIncomingCall();
+
+        await waitUntil(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Incoming call'));
     });
 
     it('connects on Answer', async () => {

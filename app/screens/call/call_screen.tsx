@@ -33,12 +33,23 @@ export function CallScreen({call}: {call: Call}) {
     const isShowingTones = areTonesRequested && !call.end;
     const canMinimize = call.phase !== 'incoming' && !call.end;
 
+    function goBack() {
+        if (isShowingTones) {
+            setAreTonesRequested(false);
+        } else if (canMinimize) {
+            setMinimized(true);
+        } else {
+            dismissEndedCall();
+        }
+    }
+
     useEffect(() => Keyboard.dismiss(), []);
-    useBackKey(true, () => (canMinimize ? setMinimized(true) : dismissEndedCall()));
+    useBackKey(true, goBack);
 
     return (
         <Animated.View
             testID='call.screen'
+            onAccessibilityEscape={goBack}
             entering={FadeIn.duration(ANIMATION_DURATION_MS)}
             style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + BOTTOM_MARGIN}]}
         >

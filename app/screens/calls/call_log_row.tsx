@@ -36,7 +36,7 @@ export const CallLogRow = memo(function CallLogRow({callLog, party, onRedial}: P
                 }
                 title={title}
                 subtitle={
-                    <Text size={14} color={isMissed ? 'error' : 'secondaryText'} numberOfLines={1}>
+                    <Text size={14} color={isMissed ? 'error' : 'secondaryText'} numberOfLines={2}>
                         {details}
                     </Text>
                 }

@@ -5,7 +5,7 @@ import {LIST_ROW_DIVIDER_INSET, ListRow} from '@components/list_row';
 import {CHANNEL_ICONS} from '@components/model_icons';
 import {Card} from '@components/row_group';
 import {SectionTitle} from '@components/section_title';
-import {Skeleton, SkeletonBlock} from '@components/skeleton';
+import {ListSkeleton} from '@components/skeleton';
 import {Text} from '@components/text';
 import type {Conversation} from '@domain/conversation';
 import {joinDetails} from '@i18n/format_details';
@@ -13,13 +13,13 @@ import {formatMessagePreview} from '@i18n/format_preview';
 import {formatRowTime} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 import type {LiveData} from '@queries/live/use_live_data';
-import {GUTTER, RADII} from '@theme/dimensions';
+import {GUTTER} from '@theme/dimensions';
 import {useCurrentTime} from '@utils/use_current_time';
 
 type Props = {conversationsState: LiveData<Conversation[]>; onOpenConversation: (conversationId: string) => void};
 
 const styles = StyleSheet.create({
-    skeleton: {height: 64, marginHorizontal: GUTTER},
+    skeleton: {height: 64},
     emptyText: {padding: GUTTER},
 });
 
@@ -48,11 +48,11 @@ function ConversationsCard({conversationsState: {data: conversations, isOffline}
     const {translate} = useLocale();
     if (!conversations && !isOffline) {
         return (
-            <View style={styles.skeleton}>
-                <Skeleton>
-                    <SkeletonBlock width='100%' height={64} radius={RADII.card} />
-                </Skeleton>
-            </View>
+            <Card>
+                <View style={styles.skeleton}>
+                    <ListSkeleton rowCount={1} />
+                </View>
+            </Card>
         );
     }
     if (!conversations?.length) {

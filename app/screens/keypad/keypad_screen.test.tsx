@@ -60,7 +60,7 @@ describe('the phone line', () => {
         const workspace = await createWorkspace();
         const {phoneLine} = await launchSignedIn(workspace, workspace.agent);
         await openTab('Keypad');
-        await screen.findByText('No extension');
+        await screen.findByText('Ask your admin for an extension');
         expect(phoneLine.status.loadCount).toBe(0);
 
         await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});

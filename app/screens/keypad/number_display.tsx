@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {Text} from '@components/text';
+import {useAnnouncement} from '@components/use_announcement';
 import {formatDialInput, normalizeDialInput} from '@domain/dial_input';
 import {useLocale} from '@i18n/locale_context';
 import {useCallParties} from '@queries/call_parties';
@@ -25,6 +26,7 @@ export function NumberDisplay({input}: {input: string}) {
     const number = normalizeDialInput(input, defaultRegion);
     const party = useCallParties('keypad', [number]).get(number);
     const formattedInput = formatDialInput(input, defaultRegion);
+    useAnnouncement(party?.name ?? null);
 
     return (
         <View style={styles.display}>
@@ -47,15 +49,7 @@ export function NumberDisplay({input}: {input: string}) {
                     </Text>
                 )}
             </View>
-            <Text
-                size={15}
-                weight='semibold'
-                color='link'
-                direction='content'
-                accessibilityLiveRegion='polite'
-                style={styles.name}
-                {...LINE_PROPS}
-            >
+            <Text size={15} weight='semibold' color='link' direction='content' style={styles.name} {...LINE_PROPS}>
                 {party?.name}
             </Text>
         </View>

@@ -1,7 +1,7 @@
 import {getMemberChatId} from '@domain/member_chat';
 import {buildAgent} from '@test/factories/documents';
 
-import {buildMemberEntries, filterMemberEntries} from './member_entries';
+import {buildMemberEntries, filterMemberEntries, selectTeamName} from './member_entries';
 
 const AGENT_ID = 'layla';
 
@@ -48,12 +48,24 @@ describe('filterMemberEntries', () => {
     it.each([
         ['mans', 'Karim Mansour'],
         ['SALES', 'Karim Mansour'],
+        ['warehouse', 'Karim Mansour'],
         ['٢٠٤', 'Karim Mansour'],
         ['احمد', 'أحمد علي'],
     ])('finds by %s', (query, expectedName) => {
         const agents = [{id: 'karim', name: 'Karim Mansour', extension: '204'}, {name: 'أحمد علي'}];
-        const entries = buildEntries(agents, {teams: [{name: 'Sales', member_ids: ['karim']}]});
+        const teams = ['Sales', 'Warehouse'].map((name) => ({name, member_ids: ['karim']}));
+        const entries = buildEntries(agents, {teams});
 
         expect(getNames(filterMemberEntries(entries, query))).toEqual([expectedName]);
+    });
+});
+
+describe('selectTeamName', () => {
+    it.each([
+        ['', 'Sales'],
+        ['karim', 'Sales'],
+        ['ware', 'Warehouse'],
+    ])('selects for the query %j the team %s', (query, expectedName) => {
+        expect(selectTeamName(['Sales', 'Warehouse'], query)).toBe(expectedName);
     });
 });

@@ -5,7 +5,7 @@ import {useUnreadCountsByChatId} from '@queries/member_chats';
 import {SearchableList} from '@screens/shared/search/searchable_list';
 import {useCurrentTime} from '@utils/use_current_time';
 
-import {filterMemberEntries, type MemberEntry} from './member_entries';
+import {filterMemberEntries, selectTeamName, type MemberEntry} from './member_entries';
 import {MemberRow} from './member_row';
 
 type Props = {entries: MemberEntry[]; query: string; onOpenChat: (memberId: string) => void};
@@ -39,9 +39,10 @@ export function MemberList({entries, query, onOpenChat}: Props) {
             data={matchingEntries}
             keyExtractor={({chatId}) => chatId}
             ItemSeparatorComponent={ListRowDivider}
-            renderItem={({item: {chatId, ...entry}}) => (
+            renderItem={({item: {chatId, teamNames, ...entry}}) => (
                 <MemberRow
                     {...entry}
+                    teamName={selectTeamName(teamNames, query)}
                     unreadCount={unreadCountsByChatId.get(chatId) ?? 0}
                     query={query}
                     now={now}

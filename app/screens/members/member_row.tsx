@@ -13,7 +13,8 @@ import {useLocale} from '@i18n/locale_context';
 
 import type {MemberEntry} from './member_entries';
 
-type Props = Omit<MemberEntry, 'chatId'> & {
+type Props = Pick<MemberEntry, 'member' | 'lastMessage'> & {
+    teamName: string | undefined;
     unreadCount: number;
     query: string;
     now: number;

@@ -19,7 +19,7 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
     const {translate} = useLocale();
     const {agentId} = useSession();
     const workspace = useWorkspace();
-    const [text, setText] = useState('');
+    const [searchText, setSearchText] = useState('');
     const {data: agents, isOffline} = useWorkspaceListState('agents');
     const teams = useWorkspaceList('teams');
     const chats = useMemberChats();
@@ -46,7 +46,11 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
         <SearchableTabHeader
             title={translate('team.title')}
             subtitle={subtitle}
-            searchField={{placeholder: translate('team.searchPlaceholder'), value: text, onChangeText: setText}}
+            searchField={{
+                placeholder: translate('team.searchPlaceholder'),
+                value: searchText,
+                onChangeText: setSearchText,
+            }}
         />
     );
     if (!entries) {
@@ -55,7 +59,7 @@ export function MembersScreen({navigation}: ScreenProps<'Members'>) {
     return (
         <Screen header={header}>
             {isOffline ? <OfflineBanner /> : null}
-            <MemberList entries={entries} query={text.trim()} onOpenChat={openChat} />
+            <MemberList entries={entries} query={searchText.trim()} onOpenChat={openChat} />
         </Screen>
     );
 }

@@ -15,6 +15,8 @@ import {createConversation, createWorkspace, getDocument, getDocuments} from '@t
 import {waitUntil} from '@test/wait_until';
 import {THEMES} from '@theme/themes';
 
+jest.mock('expo-constants', () => ({expoConfig: {version: '1.2.3'}}));
+
 async function launchAs(role = 'agent') {
     const workspace = await createWorkspace();
     const agent = workspace[role];
@@ -81,6 +83,14 @@ describe('Settings', () => {
 
         await waitFor(() => expect(screen.getAllByRole('switch')).toHaveLength(expectedToggleCount));
         expect(screen.getByRole('switch', {name, checked: true})).toBeDisabled();
+    });
+
+    it("shows the app's version", async () => {
+        await launchAs();
+
+        await openSettings();
+
+        expect(await screen.findByText('Jawab 1.2.3')).toBeOnTheScreen();
     });
 
     it("applies the dark appearance to the app and to the system's dialogs", async () => {

@@ -28,6 +28,7 @@ export function SignInForm({account}: {account?: SavedAccount}) {
             <TextField
                 {...IDENTIFIER_PROPS}
                 {...form.getFieldProps('address')}
+                placeholder={translate('signIn.exampleAddress')}
                 inputMode='url'
                 enterKeyHint='next'
                 submitBehavior='submit'

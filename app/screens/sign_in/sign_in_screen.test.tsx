@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import * as secureStore from 'expo-secure-store';
+import {AccessibilityInfo} from 'react-native';
 
 import {LOOPBACK_HOST, PORTS, PROJECT_ID} from '@dev/addresses';
 import {revokeSession, setAppState} from '@test/app/account_actions';
@@ -45,13 +46,24 @@ describe('Sign-in', () => {
         [{address: 'dar home'}, 'Enter an address like chat.company.com'],
         [{email: 'layla'}, 'Enter an email like name@company.com'],
         [{password: ''}, 'Enter your password'],
-        [{address: 'nowhere.example'}, 'No workspace at this address'],
+        [{address: 'nowhere.example'}, 'No workspace at this address. Check it with your admin.'],
     ])('explains %j', async (overrides, expectedMessage) => {
         const {credentials} = await launchSignIn();
 
         await submitSignIn({...credentials, ...overrides});
 
         expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    it('has the screen reader announce an error', async () => {
+        const {credentials} = await launchSignIn();
+        AccessibilityInfo.announceForAccessibility.mockClear();
+
+        await submitSignIn({...credentials, password: ''});
+
+        await waitUntil(() =>
+            expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your password'),
+        );
     });
 
     it('says that a disabled login is disabled', async () => {

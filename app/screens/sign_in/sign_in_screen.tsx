@@ -20,7 +20,7 @@ import {SignInForm} from './sign_in_form';
 const styles = StyleSheet.create({
     topSpace: {flexGrow: 1, maxHeight: 56},
     title: {marginTop: 20},
-    subtitle: {marginTop: 4, marginBottom: 28},
+    subtitle: {maxWidth: 340, marginTop: 4, marginBottom: 28},
     footer: {flexGrow: 3, justifyContent: 'flex-end'},
 });
 
