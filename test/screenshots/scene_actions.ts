@@ -10,9 +10,15 @@ export async function signInAs({language, signIn}, workspace, agent) {
     await signIn({address: workspace.address, email: agent.email, password: PASSWORD});
 }
 
-export function waitUntilLoaded({page, translate}) {
-    const skeletons = page.locator(`[aria-label="${translate('common.loading')}"]`).filter({visible: true});
-    return skeletons.first().waitFor({state: 'detached'});
+export function findSkeleton({page, translate}) {
+    return page
+        .locator(`[aria-label="${translate('common.loading')}"]`)
+        .filter({visible: true})
+        .first();
+}
+
+export function waitUntilLoaded(preview) {
+    return findSkeleton(preview).waitFor({state: 'detached'});
 }
 
 /** Toasts, alerts and ended calls leave after a few seconds, which is less than a capture takes. */
@@ -32,8 +38,10 @@ function isQueryOn(listenRequest, collectionName) {
 }
 
 /** Listeners that start from now on receive nothing; with `collectionName`, from the first one on that collection. */
-export function stallListeners(page, collectionName) {
-    return page.route(LISTEN_REQUESTS, async (route) => {
+export async function stallListeners(page, collectionName) {
+    // A silent listener would count as offline after a few seconds.
+    await suspendLongTimers(page);
+    await page.route(LISTEN_REQUESTS, async (route) => {
         if (collectionName && ![...getPostFields(route).values()].some((value) => isQueryOn(value, collectionName))) {
             await route.continue();
         }

@@ -1,7 +1,7 @@
 import {getCollection} from '@functions/collections';
 
 import {createConversation, createWorkspace} from '../../factories/workspace';
-import {signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
+import {findSkeleton, signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
 
 async function openProfile({openTab, findField, pressButton, translate}, query, name) {
     await openTab('customers');
@@ -30,6 +30,7 @@ export const SCENES = {
         async run({capture, findText, openTab, page, setOffline, translate}) {
             await stallListeners(page);
             await openTab('customers');
+            await findSkeleton({page, translate}).waitFor();
             await capture('customers_loading');
             await setOffline(true);
             await findText(translate('common.offlineBody')).waitFor();
@@ -46,8 +47,9 @@ export const SCENES = {
     },
     restricted: {
         login: 'restricted',
-        async run({capture, openTab}) {
+        async run({capture, findText, openTab, translate}) {
             await openTab('customers');
+            await findText(translate('common.noCustomerAccess')).waitFor();
             await capture('customers_no_access');
         },
     },
@@ -62,11 +64,12 @@ export const SCENES = {
         },
     },
     profileLoading: {
-        async run({capture, findText, openTab, page, pressButton}) {
+        async run({capture, findText, openTab, page, pressButton, translate}) {
             await openTab('customers');
             await findText('Elena Petrova').waitFor();
             await stallListeners(page);
             await pressButton(/Elena Petrova/);
+            await findSkeleton({page, translate}).waitFor();
             await capture('customers_profile_loading');
         },
     },

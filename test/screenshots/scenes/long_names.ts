@@ -32,7 +32,7 @@ export const SCENES = {
     screens: {
         login: null,
         async run(preview) {
-            const {capture, findText, openTab, pressButton, translate} = preview;
+            const {capture, findText, openTab, page, pressButton, translate} = preview;
             const workspace = await createWorkspaceWithLongNames();
             await signInAs(preview, workspace, workspace.agent);
             await findText(LABEL_TITLE).waitFor();
@@ -49,6 +49,7 @@ export const SCENES = {
             await findText(COLLEAGUE_NAME).waitFor();
             await capture('long_names_members');
             await pressButton(translate('common.settings'));
+            await page.getByRole('switch', {name: translate('notifications.mentions')}).waitFor();
             await capture('long_names_settings');
         },
     },

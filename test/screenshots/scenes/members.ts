@@ -1,4 +1,4 @@
-import {stallListeners} from '../scene_actions';
+import {findSkeleton, stallListeners} from '../scene_actions';
 
 export const SCENES = {
     list: {
@@ -10,6 +10,7 @@ export const SCENES = {
             await searchField.fill('sa');
             await capture('members_search');
             await searchField.fill('Zaid');
+            await findText(translate('team.noMatchTitle')).waitFor();
             await capture('members_no_match');
             await searchField.fill('');
             await searchField.blur();
@@ -28,10 +29,11 @@ export const SCENES = {
     },
     loading: {
         login: null,
-        async run({capture, logins, openTab, page, signIn}) {
+        async run({capture, logins, openTab, page, signIn, translate}) {
             await stallListeners(page, 'agents');
             await signIn(logins.supervisor);
             await openTab('team');
+            await findSkeleton({page, translate}).waitFor();
             await capture('members_loading');
         },
     },

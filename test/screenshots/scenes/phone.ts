@@ -1,4 +1,4 @@
-import {denyListeners, stallListeners, suspendLongTimers} from '../scene_actions';
+import {denyListeners, findSkeleton, stallListeners, suspendLongTimers} from '../scene_actions';
 
 const CUSTOMER_NUMBER = '0500000001';
 
@@ -51,38 +51,57 @@ export const SCENES = {
     },
     history: {
         async run(preview) {
-            const {capture, findText, setOffline} = preview;
+            const {capture, findText, setOffline, translate} = preview;
             await createPhoneActions(preview).openConnectedTab('calls');
             await findText('Priya Nair').waitFor();
             await capture('phone_calls');
             await setOffline(true);
+            await findText(translate('common.offline')).waitFor();
             await capture('phone_calls_offline');
         },
     },
     call: {
         login: 'agent',
         async run(preview) {
-            const {capture, openTab, pressByRole, translate} = preview;
+            const {capture, findText, openTab, pressButton, pressByRole, translate} = preview;
             const {controlLine, openConnectedTab, pressExactButton, pressKeys} = createPhoneActions(preview);
             await openConnectedTab('keypad');
             await controlLine('setAutomatic', false);
             await pressKeys(CUSTOMER_NUMBER);
             await pressExactButton(translate('calls.call'));
+            await findText('Noura Al-Salem').waitFor();
             await capture('phone_call_calling');
             await controlLine('startRinging');
             await capture('phone_call_ringing');
             await controlLine('answerCall');
             await pressByRole('switch', translate('calls.mute'));
             await capture('phone_call_connected');
-            await pressExactButton(translate('calls.showTones'));
+            await pressExactButton(translate('tabs.keypad'));
             await pressKeys('12#');
             await capture('phone_call_tones');
             await pressExactButton(translate('calls.minimize'));
             await openTab('inbox');
             await capture('phone_call_bar');
-            await pressByRole('button', translate('calls.returnToCall'));
+            await pressButton(translate('calls.returnToCall'));
             await controlLine('endCall', 'connection_lost');
             await capture('phone_call_ended');
+        },
+    },
+    sheetDuringCall: {
+        async run(preview) {
+            const {capture, findText, openTab, pressButton, translate} = preview;
+            const {controlLine, openConnectedTab, pressExactButton} = createPhoneActions(preview);
+            await openConnectedTab('calls');
+            await controlLine('receiveCall', '204');
+            await pressExactButton(translate('calls.answer'));
+            await pressExactButton(translate('calls.minimize'));
+            await openTab('customers');
+            await preview.findField(translate('customers.searchPlaceholder')).fill('zainab');
+            await pressButton('Zainab Qureshi');
+            await findText(translate('customers.noConversations')).waitFor();
+            await pressButton(translate('customers.messageAction'));
+            await findText(translate('composer.templatesTitle')).waitFor();
+            await capture('phone_call_bar_sheet');
         },
     },
     incoming: {
@@ -99,9 +118,10 @@ export const SCENES = {
         },
     },
     historyLoading: {
-        async run({capture, openTab, page}) {
+        async run({capture, openTab, page, translate}) {
             await stallListeners(page);
             await openTab('calls');
+            await findSkeleton({page, translate}).waitFor();
             await capture('phone_calls_loading');
         },
     },

@@ -3,13 +3,17 @@ async function openSettings({pressButton, translate, findText}) {
     await findText(translate('notifications.title')).waitFor();
 }
 
+async function openLoadedSettings(preview) {
+    await openSettings(preview);
+    await preview.page.getByRole('switch', {name: preview.translate('notifications.mentions')}).waitFor();
+}
+
 export const SCENES = {
     overview: {
         async run(preview) {
             const {capture, page, pressButton, setOffline, translate} = preview;
             const closeSheet = () => page.mouse.click(200, 120);
-            await openSettings(preview);
-            await page.getByRole('switch', {name: translate('notifications.mentions')}).waitFor();
+            await openLoadedSettings(preview);
             await capture('settings');
             await pressButton(translate('settings.language'));
             await capture('settings_language');
@@ -24,7 +28,7 @@ export const SCENES = {
     permission: {
         async run(preview) {
             await preview.page.evaluate('standIns.push.denyPermission()');
-            await openSettings(preview);
+            await openLoadedSettings(preview);
             await preview.findText(preview.translate('notifications.permissionDenied')).waitFor();
             await preview.capture('settings_permission_denied');
         },
@@ -67,7 +71,7 @@ export const SCENES = {
                 "void (standIns.push.gateway.register = () => Promise.reject(new Error('no token')))",
             );
             await preview.signIn(preview.logins.supervisor);
-            await openSettings(preview);
+            await openLoadedSettings(preview);
             await preview.findText(preview.translate('notifications.registrationFailed')).waitFor();
             await preview.capture('settings_registration_failed');
         },
