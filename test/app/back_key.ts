@@ -1,15 +1,15 @@
 import {act} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
-const backKeyHandlers = [];
+const backKeyHandlers = new Set();
 
 // BackHandler does nothing under the iOS preset, so this keeps its handlers as Android does.
 jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-    backKeyHandlers.unshift(handler);
-    return {remove: () => backKeyHandlers.splice(backKeyHandlers.indexOf(handler), 1)};
+    backKeyHandlers.add(handler);
+    return {remove: () => backKeyHandlers.delete(handler)};
 });
 
 /** Presses Android's back key: calls the handlers, latest first, until one has handled it. */
 export function pressBackKey() {
-    act(() => void backKeyHandlers.some((handler) => handler()));
+    act(() => void [...backKeyHandlers].reverse().some((handler) => handler()));
 }

@@ -75,6 +75,12 @@ export async function createDevice(serviceOverrides = {}, serverPorts = undefine
             await screen.findByTestId('app.root');
         },
 
+        /** Android does this on a change of font size: the tree mounts again, and the JavaScript runtime stays. */
+        async recreateActivity() {
+            await renderedApp.unmountAsync();
+            device.launchApp();
+        },
+
         setAirplaneMode(isEnabled) {
             proxy.setMode(isEnabled ? 'cut' : 'open');
             services.network.setOnline(!isEnabled);
