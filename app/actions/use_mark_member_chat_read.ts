@@ -2,7 +2,7 @@ import {doc, setDoc} from 'firebase/firestore';
 import {useCallback} from 'react';
 
 import type {MemberChat} from '@domain/member_chat';
-import {convertToDomainError} from '@session/firebase_errors';
+import {throwDomainError} from '@session/firebase_errors';
 import {getSubcollection} from '@session/references';
 import {useSession} from '@session/session_context';
 
@@ -12,9 +12,9 @@ export function useMarkMemberChatRead(): (chat: MemberChat) => void {
     return useCallback(
         (chat) => {
             const reference = doc(getSubcollection(session, 'readMarkers', session.agentId), chat.id);
-            setDoc(reference, {id: chat.id, read_count: chat.received_counts[session.agentId] ?? 0}).catch(
-                (error: unknown) => session.reportError(convertToDomainError(error)),
-            );
+            setDoc(reference, {id: chat.id, read_count: chat.received_counts[session.agentId] ?? 0})
+                .catch(throwDomainError)
+                .catch(session.reportError);
         },
         [session],
     );

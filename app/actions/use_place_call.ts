@@ -6,7 +6,7 @@ import {normalizeDialInput} from '@domain/dial_input';
 import {useLocale} from '@i18n/locale_context';
 import {useWorkspace} from '@session/session_context';
 
-import {buildCall} from './phone/call';
+import {buildCall, isCallInProgress} from './phone/call';
 import {usePhoneStore} from './phone/phone_store';
 import {useLineNotice} from './phone/use_line_notice';
 
@@ -25,7 +25,7 @@ export function usePlaceCall(): (number: string) => void {
                 showToast(lineNotice);
             } else if (input === '') {
                 showToast({icon: 'phone-off-outline', message: translate('calls.cannotCallHiddenNumber')});
-            } else if (call && !call.end) {
+            } else if (isCallInProgress(call)) {
                 showToast({icon: 'phone-in-talk-outline', message: translate('calls.alreadyInCall')});
             } else {
                 const number = normalizeDialInput(input, defaultRegion);

@@ -42,7 +42,7 @@ export function hasContent({text, attachments}: DraftContent): boolean {
     return text.trim() !== '' || attachments.length > 0;
 }
 
-function isWorthStoring(draft: Draft): boolean {
+function shouldStoreDraft(draft: Draft): boolean {
     return MESSAGE_KINDS.some((mode) => hasContent(draft[mode]) || draft[mode].quote !== null);
 }
 
@@ -60,7 +60,7 @@ export function createDrafts(storage: DeviceStorage, onError: (error: unknown) =
     async function writeDraft(thread: ThreadReference, draft: Draft): Promise<void> {
         const name = STORAGE_PREFIX + getThreadKey(thread);
         try {
-            await (isWorthStoring(draft)
+            await (shouldStoreDraft(draft)
                 ? storage.writeValue(name, FORMAT, {...draft, thread})
                 : storage.removeValues([name]));
             hasReportedWriteFailure = false;

@@ -80,13 +80,13 @@ export function createDeviceStorage(store: KeyValueStore, scope: string) {
         /** Reads every value whose name starts with `prefix`. An unreadable one goes to `onError`; the rest load. */
         async readValues<Data>(prefix: string, format: StorageFormat<Data>, onError: (error: unknown) => void) {
             const values: Data[] = [];
-            const readOne = async (name: string) => {
+            const appendValue = async (name: string) => {
                 const value = await readValue(name, format);
                 if (value !== null) {
                     values.push(value);
                 }
             };
-            await Promise.all((await listNames(prefix)).map((name) => readOne(name).catch(onError)));
+            await Promise.all((await listNames(prefix)).map((name) => appendValue(name).catch(onError)));
             return values;
         },
 

@@ -39,6 +39,10 @@ export function buildCall(id: string, direction: Call['direction'], number: stri
     };
 }
 
+export function isCallInProgress(call: Call | null): call is Call & {end: null} {
+    return call !== null && call.end === null;
+}
+
 export function getCallDurationSeconds({answeredAt, end}: Call, now: number): number {
     return answeredAt === null ? 0 : Math.max(0, Math.floor(((end?.time ?? now) - answeredAt) / 1000));
 }

@@ -3,7 +3,7 @@ import {createStore, useStore} from 'zustand';
 import type {LineState, PhoneLine} from '@services/phone_line';
 import {createSessionScopedHook} from '@session/session_context';
 
-import type {Call} from './call';
+import {isCallInProgress, type Call} from './call';
 
 type PhoneState = {
     /** Null until it has loaded, and for an account with no extension. */
@@ -30,7 +30,7 @@ export function useIsLineConnected(): boolean {
 }
 
 export function useIsInCall(): boolean {
-    return usePhoneState(({call}) => call !== null && call.end === null);
+    return usePhoneState(({call}) => isCallInProgress(call));
 }
 
 export function updateCall(store: PhoneStore, changes: Partial<Call>): void {

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {useCallLogQueue} from '@outbox/call_log_queue';
 import {useSession} from '@session/session_context';
 
-import {buildCallLog} from './call';
+import {buildCallLog, isCallInProgress} from './call';
 import {usePhoneState, usePhoneStore} from './phone_store';
 
 /** The most talk time that the log of a call loses when the app is killed. */
@@ -14,7 +14,7 @@ export function useCallCheckpoints(): void {
     const {agentId} = useSession();
     const store = usePhoneStore();
     const {saveCheckpoint} = useCallLogQueue();
-    const activePhase = usePhoneState(({call}) => (call && !call.end ? call.phase : null));
+    const activePhase = usePhoneState(({call}) => (isCallInProgress(call) ? call.phase : null));
 
     useEffect(() => {
         if (activePhase === null) {
@@ -22,7 +22,7 @@ export function useCallCheckpoints(): void {
         }
         function saveCall() {
             const {call} = store.getState();
-            if (call && !call.end) {
+            if (isCallInProgress(call)) {
                 saveCheckpoint(buildCallLog(call, agentId, Date.now()));
             }
         }

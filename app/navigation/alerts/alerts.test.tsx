@@ -213,6 +213,6 @@ describe('a tap on a push', () => {
 
         device.push.tapNotification({data: {workspace_id: workspace.workspaceId, agent_id: workspace.colleague.id}});
 
-        expect(await screen.findByText(/an account that is no longer on this phone/)).toBeOnTheScreen();
+        expect(await screen.findByText(/account is no longer on this phone/)).toBeOnTheScreen();
     });
 });
