@@ -2,6 +2,7 @@ import {createAudioPlayer} from '@adapters/media/audio_player';
 import {VideoPlayer} from '@adapters/media/video_player';
 import type {MediaServices} from '@services/media';
 
+import {isPermissionDenied} from '../preview/denied_permissions';
 import {createFakeMediaStore} from './fake_media_store';
 import {createFakeQueuedFiles, type UriStorage} from './fake_queued_files';
 import {createFakeRecorder} from './fake_recorder';
@@ -27,11 +28,6 @@ async function createVideoThumbnail(videoUri: string): Promise<string> {
     });
     canvas.getContext('2d')?.drawImage(video, 0, 0);
     return canvas.toDataURL('image/jpeg');
-}
-
-/** `?denied=camera,microphone` in the preview's address shows what a denied permission looks like. */
-function isPermissionDenied(name: 'camera' | 'microphone'): boolean {
-    return new URLSearchParams(location.search).get('denied')?.includes(name) ?? false;
 }
 
 /** The pickers and the recorder return sample files; the players are the app's own, which run in a browser. */

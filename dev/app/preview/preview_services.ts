@@ -9,6 +9,7 @@ import {FakeDateTimePicker} from '../fake_date_time_picker';
 import {createFakePhoneLine} from '../fake_phone_line';
 import {createFakePush} from '../fake_push';
 import {createPreviewMediaServices} from '../media/preview_media_services';
+import {isPermissionDenied} from './denied_permissions';
 import {PhoneFrame} from './phone_frame';
 
 // The sheet library calls this when its input blurs, and react-native-web lacks it.
@@ -29,6 +30,9 @@ const network: NetworkMonitor = {
 
 const phoneLine = createFakePhoneLine();
 const push = createFakePush(network);
+if (isPermissionDenied('notifications')) {
+    push.denyPermission();
+}
 
 /** Browser tests and screenshots drive the stand-ins through `window.standIns`. */
 Object.assign(window, {standIns: {push, phoneLine}});
