@@ -9,7 +9,7 @@ Commands:
   apply-workspace <file> [--dry-run] [--reactivate <email>]...
       Create or update the workspace that the YAML file describes.
   deactivate-agent <email> --workspace <address>
-      End access and pushes at once, and free the agent's conversations.
+      End access and pushes at once, and unassign the agent's conversations.
   create-password-link <email> --workspace <address>
       Print a new link for setting a password.
 

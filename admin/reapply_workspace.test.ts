@@ -39,7 +39,7 @@ it('reports a rotated secret without its value', async () => {
     expect(changes).toEqual(['update secrets of channel "WhatsApp" (access_token)']);
 });
 
-it('frees the conversations of an agent who becomes restricted', async () => {
+it('unassigns the conversations of an agent who becomes restricted', async () => {
     const workspace = await provisionWorkspace();
     const conversation = await createConversation(workspace, {assignee_agent_id: workspace.agent.id});
     workspace.file.staff[1].role = 'restricted';

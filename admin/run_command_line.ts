@@ -40,7 +40,7 @@ async function runCommand(services: AdminServices, command: ProjectCommand, envi
         case 'deactivate-agent': {
             const {agent, isActiveElsewhere} = await deactivateAgent(services, command.selector);
             const signInState = isActiveElsewhere ? 'stays enabled for another workspace' : 'is disabled';
-            return `Deactivated ${agent.email} and freed their conversations. Their sign-in ${signInState}.`;
+            return `Deactivated ${agent.email} and unassigned their conversations. Their sign-in ${signInState}.`;
         }
         case 'create-password-link':
             return createPasswordLink(services, command.selector);

@@ -34,7 +34,7 @@ export type SearchPage<Item> = {items: Item[]; cursor: string | null};
 /** The request and response of each callable function. Every request also carries `workspace_id`. */
 type Callables = {
     sendMessage: {request: SendMessageRequest; response: {sequence: number}};
-    /** Blocks `client_id` for good, unless the message has already been accepted. Serves member messages too. */
+    /** Blocks `client_id` permanently, unless the message has already been accepted. Serves member messages too. */
     cancelMessage: {request: {client_id: string}; response: {outcome: 'cancelled' | 'already_sent'}};
     /** Sends a `failed` or `unconfirmed` reply to the channel again. */
     retryMessage: {request: {conversation_id: string; message_id: string}; response: null};

@@ -12,7 +12,7 @@ import type {Workspace} from '@domain/workspace';
 
 export type WorkspaceDatabase = {firestore: Firestore; workspaceId: string};
 
-/** The one place where stored data is given a type. The rules let no client write an unchecked field. */
+/** The only cast of stored data to a type. The rules let no client write an unchecked field. */
 export function getTypedData<Data extends DocumentData>(snapshot: QueryDocumentSnapshot): Data {
     return snapshot.data() as Data;
 }

@@ -24,7 +24,7 @@ function getGraphApi(): GraphApi {
     return {firestore, baseUrl: readSettings().graphApiUrl};
 }
 
-/** Most requests touch no file, so they are spared the AWS SDK's load time. */
+/** Most requests access no file, so the AWS SDK is loaded at first use. */
 function createLazyObjectStore(): ObjectStore {
     let store: Promise<ObjectStore> | undefined;
     function loadStore(): Promise<ObjectStore> {

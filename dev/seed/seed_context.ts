@@ -14,7 +14,7 @@ import {createStandInServices} from '../functions/stand_in_services';
 import type {StaffName} from './logins';
 import {MINUTE_MS} from './script';
 
-/** A provisioned workspace. Its clock stands still at the time when seeding began. */
+/** A provisioned workspace. `getCurrentTime` returns the time when seeding began. */
 export type SeedContext = WorkspaceContext &
     Pick<AppliedWorkspace, 'labelIds' | 'teamIds'> & {
         staffByName: Record<string, Agent>;

@@ -21,7 +21,7 @@ async function fetchOrThrow(url: string, init: RequestInit = {}): Promise<Respon
     return response;
 }
 
-/** The one place where a response is given a type. The stand-in's routes use the same types. */
+/** The only cast of a response to a type. The stand-in's routes use the same types. */
 function readJson<Body>(response: Response): Promise<Body> {
     return response.json() as Promise<Body>;
 }

@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
-import {STAND_IN_URL} from '../addresses';
-import {postPushNotifications} from './client';
+import {fetchPushNotifications, postPushNotifications} from './client';
 
-it('returns the notifications of one token that follow the first `after`', async () => {
+it('returns the notifications of one token after the skipped ones', async () => {
     const registration = {token: randomUUID()};
     await postPushNotifications([
         {registration, title: 'First'},
@@ -11,7 +10,5 @@ it('returns the notifications of one token that follow the first `after`', async
         {registration, title: 'Second'},
     ]);
 
-    const response = await fetch(`${STAND_IN_URL}/push/${registration.token}?after=1`);
-
-    expect(await response.json()).toEqual([{registration, title: 'Second'}]);
+    expect(await fetchPushNotifications(registration.token, 1)).toEqual([{registration, title: 'Second'}]);
 });

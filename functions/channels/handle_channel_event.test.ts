@@ -7,8 +7,8 @@ import {
     reportReceipt,
     sendAndDeliverReply,
 } from '@test/factories/messaging';
-import {createServerContext} from '@test/factories/server_context';
-import {createConversation, getDocuments, getMessages} from '@test/factories/workspace';
+import {createConversationFixture} from '@test/factories/server_context';
+import {getDocuments, getMessages} from '@test/factories/workspace';
 
 import {getDeferredEvents} from '../messages/deferred_events';
 
@@ -16,8 +16,7 @@ let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 describe('an echo', () => {

@@ -41,7 +41,7 @@ export const updateConversation: Callable<'updateConversation'> = {
         runOptimisticTransaction(context.firestore, async (batch) => {
             const snapshot = await getConversationSnapshot(context, conversationId);
             const stored = snapshot.data();
-            // The loser of two simultaneous claims has lost read access too, and should be told why.
+            // The second of two simultaneous claims has no read access either; `already_assigned` is the more precise code.
             if (stored && changes.some(({type}) => type === 'assign_agent')) {
                 assertAssigneeChangeable(stored, context.caller);
             }

@@ -21,25 +21,28 @@ function sendToMember(sender, recipient, overrides = {}) {
     return invokeAs(context, sender, sendMemberMessage, request);
 }
 
-it.each(['agent', 'restricted'])('stores the message of a %s sender under its client_id', async (senderName) => {
-    const {[senderName]: sender, colleague} = context;
+it.each(['agent', 'restricted'])(
+    "stores a message under its client_id when the sender's role is %s",
+    async (senderName) => {
+        const {[senderName]: sender, colleague} = context;
 
-    const response = await sendToMember(sender, colleague, {client_id: 'first'});
+        const response = await sendToMember(sender, colleague, {client_id: 'first'});
 
-    expect(response).toEqual({sequence: 1});
-    expect(await getDocuments(context, 'memberMessages')).toEqual([
-        {
-            id: 'first',
-            chat_id: getMemberChatId(sender.id, colleague.id),
-            member_ids: [sender.id, colleague.id].sort(),
-            sequence: 1,
-            from_id: sender.id,
-            to_id: colleague.id,
-            body: 'Lunch at one?',
-            created_at: NOW,
-        },
-    ]);
-});
+        expect(response).toEqual({sequence: 1});
+        expect(await getDocuments(context, 'memberMessages')).toEqual([
+            {
+                id: 'first',
+                chat_id: getMemberChatId(sender.id, colleague.id),
+                member_ids: [sender.id, colleague.id].sort(),
+                sequence: 1,
+                from_id: sender.id,
+                to_id: colleague.id,
+                body: 'Lunch at one?',
+                created_at: NOW,
+            },
+        ]);
+    },
+);
 
 it('keeps one chat with the last message and the count that each member received', async () => {
     const {agent, colleague} = context;
@@ -98,7 +101,7 @@ it("refuses another agent's client_id", async () => {
 
 it('refuses a client_id that was cancelled', async () => {
     const {agent, colleague} = context;
-    await invokeAs(context, agent, cancelMessage, {conversation_id: null, client_id: 'cancelled'});
+    await invokeAs(context, agent, cancelMessage, {client_id: 'cancelled'});
 
     await expect(sendToMember(agent, colleague, {client_id: 'cancelled'})).rejects.toMatchObject({
         code: 'message_cancelled',

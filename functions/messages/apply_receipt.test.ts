@@ -9,15 +9,14 @@ import {
     sendAgentMessage,
     sendAndDeliverReply,
 } from '@test/factories/messaging';
-import {createServerContext} from '@test/factories/server_context';
-import {createConversation, getMessages} from '@test/factories/workspace';
+import {createConversationFixture} from '@test/factories/server_context';
+import {getMessages} from '@test/factories/workspace';
 
 let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 it.each([

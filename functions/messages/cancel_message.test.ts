@@ -1,6 +1,6 @@
 import {buildSendRequest, sendAgentMessage, uploadAttachment} from '@test/factories/messaging';
-import {createServerContext, invokeAs} from '@test/factories/server_context';
-import {createConversation, getMessages} from '@test/factories/workspace';
+import {createConversationFixture, invokeAs} from '@test/factories/server_context';
+import {getMessages} from '@test/factories/workspace';
 
 import {cancelMessage} from './cancel_message';
 import {sendMessage} from './send_message';
@@ -9,8 +9,7 @@ let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 function requestCancellation({client_id}) {

@@ -8,8 +8,8 @@ import {
     reportMessage,
     sendAgentMessage,
 } from '@test/factories/messaging';
-import {createServerContext, invokeAs} from '@test/factories/server_context';
-import {createConversation, getMessages, updateDocument} from '@test/factories/workspace';
+import {createConversationFixture, invokeAs} from '@test/factories/server_context';
+import {getMessages, updateDocument} from '@test/factories/workspace';
 
 import {getCollection} from '../collections';
 import {sendMessage} from './send_message';
@@ -18,8 +18,7 @@ let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 describe('a reply', () => {

@@ -1,13 +1,12 @@
 import {advanceClock, createTemplate, DAY_MS, sendAgentMessage, sendAndDeliverReply} from '@test/factories/messaging';
-import {createServerContext} from '@test/factories/server_context';
+import {createConversationFixture} from '@test/factories/server_context';
 import {createConversation} from '@test/factories/workspace';
 
 let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 async function createSelection(variables) {

@@ -50,7 +50,7 @@ async function getRowFields(
     return hasFailureChanged ? {...tickFields, ...(await getFailureFields(database, reply))} : tickFields;
 }
 
-/** Replaces a reply with the result of `changeReply`, and keeps its conversation's Inbox row in step. */
+/** Replaces a reply with the result of `changeReply`, and updates its conversation's Inbox row. */
 export function updateDelivery(
     database: WorkspaceDatabase,
     {id, conversation_id: conversationId}: Pick<Message, 'id' | 'conversation_id'>,

@@ -1,15 +1,14 @@
 import {BYTES_PER_MEGABYTE} from '@domain/limits';
 import {buildAttachment} from '@test/factories/documents';
 import {sendAgentMessage, uploadAttachment} from '@test/factories/messaging';
-import {createServerContext} from '@test/factories/server_context';
-import {createConversation, getDocuments} from '@test/factories/workspace';
+import {createConversationFixture} from '@test/factories/server_context';
+import {getDocuments} from '@test/factories/workspace';
 
 let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 it('attaches an upload and records which conversation governs it', async () => {

@@ -1,21 +1,11 @@
 import {randomUUID} from 'node:crypto';
 
-import {buildInboundMessage} from '@test/factories/documents';
-import {setNotificationPrefs} from '@test/factories/push';
+import {changeConversation, reportMessage, sendAgentMessage} from '@test/factories/messaging';
+import {getAlertSummaries, setNotificationPrefs} from '@test/factories/push';
 import {createServerContext, invokeAs} from '@test/factories/server_context';
-import {
-    createConversation,
-    createDocument,
-    getDocument,
-    getDocuments,
-    getMessages,
-    updateDocument,
-} from '@test/factories/workspace';
+import {createConversation, createDocument, getMessages, updateDocument} from '@test/factories/workspace';
 
 import {runMacro} from '../conversations/run_macro';
-import {updateConversation} from '../conversations/update_conversation';
-import {receiveMessage} from '../messages/receive_message';
-import {sendMessage} from '../messages/send_message';
 import {notifyConversationMessage} from './notify_conversation_message';
 
 let context;
@@ -29,22 +19,23 @@ beforeEach(async () => {
 async function collectAlerts(conversationId) {
     const messages = await getMessages(context, conversationId);
     await Promise.all(messages.map((message) => notifyConversationMessage(context, message)));
-    return (await getDocuments(context, 'alerts')).map(({agent_id: agentId, kind}) => [agentId, kind]);
+    return getAlertSummaries(context);
 }
 
 async function receiveCustomerMessage(overrides) {
     const conversation = await createConversation(context, {last_sequence: 5, ...overrides});
-    const inbound = buildInboundMessage({external_customer_id: conversation.external_customer_id});
-    return receiveMessage(context, await getDocument(context, 'channels', 'whatsapp'), inbound);
+    return reportMessage(context, conversation);
 }
 
 it("alerts the assignee of a supervisor's assignment", async () => {
-    const {id} = await createConversation(context);
-    const changes = [{type: 'assign_agent', value: context.agent.id}];
+    const conversation = await createConversation(context);
 
-    await invokeAs(context, context.supervisor, updateConversation, {conversation_id: id, changes});
+    await changeConversation(context, context.supervisor, conversation, {
+        type: 'assign_agent',
+        value: context.agent.id,
+    });
 
-    expect(await collectAlerts(id)).toEqual([[context.agent.id, 'assigned']]);
+    expect(await collectAlerts(conversation.id)).toEqual([[context.agent.id, 'assigned']]);
 });
 
 it("alerts the team member who receives a macro's assignment", async () => {
@@ -62,20 +53,11 @@ it("alerts the team member who receives a macro's assignment", async () => {
 });
 
 it('does not alert an agent whose first reply assigns the conversation to them', async () => {
-    const {id} = await createConversation(context);
+    const conversation = await createConversation(context);
 
-    await invokeAs(context, context.agent, sendMessage, {
-        conversation_id: id,
-        client_id: randomUUID(),
-        kind: 'reply',
-        body: 'It is in stock.',
-        attachment: null,
-        quoted_message_id: null,
-        mentioned_agent_ids: [],
-        template: null,
-    });
+    await sendAgentMessage(context, conversation);
 
-    expect(await collectAlerts(id)).toEqual([]);
+    expect(await collectAlerts(conversation.id)).toEqual([]);
 });
 
 it('alerts once when a customer reopens a conversation that moves from an offline agent to a team member', async () => {

@@ -1,22 +1,12 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import {json} from 'node:stream/consumers';
-
 import {logger} from 'firebase-functions/logger';
+
+import {startServer} from '@test/server/loopback_server';
 
 import {createGorushRelay} from './gorush_relay';
 
 const ALERT = {id: 'a1', workspace_id: 'w1', agent_id: 'omar', kind: 'assigned', subject_id: 'c1', created_at: 1};
 
-const servers = [];
-
-afterEach(() => {
-    jest.restoreAllMocks();
-    for (const server of servers.splice(0)) {
-        server.closeAllConnections();
-        server.close();
-    }
-});
+afterEach(() => jest.restoreAllMocks());
 
 function buildNotification(platform) {
     return {
@@ -30,17 +20,13 @@ function buildNotification(platform) {
 
 /** With `status: null` the server never responds. */
 async function startRelayServer({status = 200, logs = [], urlSuffix = '', timeoutMs} = {}) {
-    const requests = [];
-    const server = createServer(async (request, response) => {
-        requests.push({method: request.method, url: request.url, headers: request.headers, body: await json(request)});
+    const {url, requests} = await startServer((request, response) => {
         if (status !== null) {
-            response.writeHead(status).end(JSON.stringify({success: 'ok', counts: 1, logs}));
+            response.status(status).json({success: 'ok', counts: 1, logs});
         }
     });
-    servers.push(server);
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    const url = `http://127.0.0.1:${server.address().port}${urlSuffix}`;
-    return {requests, relay: createGorushRelay({url, token: 'secret', iosBundleId: 'example.jawab', timeoutMs})};
+    const settings = {url: url + urlSuffix, token: 'secret', iosBundleId: 'example.jawab', timeoutMs};
+    return {requests, relay: createGorushRelay(settings)};
 }
 
 it.each(['', '/'])('posts JSON to /api/push with the bearer token when the URL ends in "%s"', async (urlSuffix) => {

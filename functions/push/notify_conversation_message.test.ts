@@ -1,5 +1,5 @@
 import {buildMessage} from '@test/factories/documents';
-import {setNotificationPrefs} from '@test/factories/push';
+import {getAlertSummaries, setNotificationPrefs} from '@test/factories/push';
 import {createServerContext} from '@test/factories/server_context';
 import {createConversation, getDocuments, updateDocument} from '@test/factories/workspace';
 
@@ -45,10 +45,6 @@ async function commitAndNotify(conversation, messageFields, firstSequence = 1) {
     await Promise.all(messages.map((message) => notifyConversationMessage(context, message)));
 }
 
-async function getAlerts() {
-    return (await getDocuments(context, 'alerts')).map(({agent_id: agentId, kind}) => [agentId, kind]);
-}
-
 describe('an assignment', () => {
     it.each(['online', 'busy', 'offline'])('alerts an assignee who is %s', async (availability) => {
         await updateDocument(context, 'agents', context.agent.id, {availability});
@@ -67,7 +63,7 @@ describe('an assignment', () => {
 
         await commitAndNotify(conversation, [buildAssignmentLine(context.agent, context.agent)]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 
     it('alerts nobody once the conversation has been reassigned', async () => {
@@ -75,7 +71,7 @@ describe('an assignment', () => {
 
         await commitAndNotify(conversation, [buildAssignmentLine(context.supervisor, null)]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 
     it.each([{is_active: false}, {role: 'restricted'}])('does not alert an assignee with %j', async (fields) => {
@@ -84,20 +80,20 @@ describe('an assignment', () => {
 
         await commitAndNotify(conversation, [buildAssignmentLine(context.agent, context.supervisor)]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 
     it('alerts nobody once the conversation has been deleted', async () => {
         await commitAndNotify({id: 'deleted'}, [buildAssignmentLine(context.agent, context.supervisor)]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 });
 
 it('alerts the assignee when a snooze ends', async () => {
     await commitAndNotify(await createAssignedConversation(context.agent), [buildLine({type: 'snooze_ended'})]);
 
-    expect(await getAlerts()).toEqual([[context.agent.id, 'snooze_ended']]);
+    expect(await getAlertSummaries(context)).toEqual([[context.agent.id, 'snooze_ended']]);
 });
 
 it.each([
@@ -107,7 +103,7 @@ it.each([
 ])('alerts nobody for %s', async (description, fields) => {
     await commitAndNotify(await createAssignedConversation(context.agent), [fields]);
 
-    expect(await getAlerts()).toEqual([]);
+    expect(await getAlertSummaries(context)).toEqual([]);
 });
 
 describe('a customer message in an assigned conversation', () => {
@@ -116,7 +112,7 @@ describe('a customer message in an assigned conversation', () => {
 
         await commitAndNotify(await createAssignedConversation(context.agent), [CUSTOMER_MESSAGE]);
 
-        expect(await getAlerts()).toEqual([[context.agent.id, 'new_message']]);
+        expect(await getAlertSummaries(context)).toEqual([[context.agent.id, 'new_message']]);
     });
 
     it('does not alert an assignee who switched new_message off', async () => {
@@ -124,7 +120,7 @@ describe('a customer message in an assigned conversation', () => {
 
         await commitAndNotify(await createAssignedConversation(context.agent), [CUSTOMER_MESSAGE]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 
     it('alerts once when it causes the assignment', async () => {
@@ -132,7 +128,7 @@ describe('a customer message in an assigned conversation', () => {
 
         await commitAndNotify(conversation, [CUSTOMER_MESSAGE, buildAssignmentLine(context.agent, null)]);
 
-        expect(await getAlerts()).toEqual([[context.agent.id, 'assigned']]);
+        expect(await getAlertSummaries(context)).toEqual([[context.agent.id, 'assigned']]);
     });
 
     it('alerts when it directly follows an earlier assignment', async () => {
@@ -141,7 +137,7 @@ describe('a customer message in an assigned conversation', () => {
 
         await commitAndNotify(conversation, [CUSTOMER_MESSAGE], 2);
 
-        expect(await getAlerts()).toEqual([[context.agent.id, 'new_message']]);
+        expect(await getAlertSummaries(context)).toEqual([[context.agent.id, 'new_message']]);
     });
 });
 
@@ -156,7 +152,7 @@ describe('a customer message in an unassigned conversation', () => {
 
         await commitAndNotify(await createAssignedConversation(null), messages, firstSequence);
 
-        expect(await getAlerts()).toEqual([[context.colleague.id, 'unassigned']]);
+        expect(await getAlertSummaries(context)).toEqual([[context.colleague.id, 'unassigned']]);
     });
 
     it('does not alert again for the next message', async () => {
@@ -166,7 +162,7 @@ describe('a customer message in an unassigned conversation', () => {
 
         await commitAndNotify(conversation, [CUSTOMER_MESSAGE], 2);
 
-        expect(await getAlerts()).toHaveLength(1);
+        expect(await getAlertSummaries(context)).toHaveLength(1);
     });
 
     it('does not alert restricted staff who switched unassigned on', async () => {
@@ -174,7 +170,7 @@ describe('a customer message in an unassigned conversation', () => {
 
         await commitAndNotify(await createAssignedConversation(null), [CUSTOMER_MESSAGE]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 });
 
@@ -187,7 +183,7 @@ describe('a mention', () => {
 
         await commitAndNotify(conversation, [note]);
 
-        expect(await getAlerts()).toEqual([[context.colleague.id, 'mention']]);
+        expect(await getAlertSummaries(context)).toEqual([[context.colleague.id, 'mention']]);
     });
 
     it('does not alert a colleague who switched mentions off', async () => {
@@ -195,7 +191,7 @@ describe('a mention', () => {
 
         await commitAndNotify(await createAssignedConversation(null), [buildNote(context.agent, [context.colleague])]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 
     it('does not alert a colleague who may not read the conversation', async () => {
@@ -203,6 +199,6 @@ describe('a mention', () => {
 
         await commitAndNotify(conversation, [buildNote(context.agent, [context.colleague])]);
 
-        expect(await getAlerts()).toEqual([]);
+        expect(await getAlertSummaries(context)).toEqual([]);
     });
 });

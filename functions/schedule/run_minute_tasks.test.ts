@@ -12,7 +12,7 @@ import {
     MINUTE_MS,
     sendAgentMessage,
 } from '@test/factories/messaging';
-import {createServerContext} from '@test/factories/server_context';
+import {createConversationFixture} from '@test/factories/server_context';
 import {createConversation, createWorkspace, getDocuments, getMessages} from '@test/factories/workspace';
 
 import {getMessagesCollection} from '../collections';
@@ -25,8 +25,7 @@ let conversation;
 beforeEach(async () => {
     // The tasks span every workspace of a project, so each test needs a project of its own.
     const firestore = getAdminFirestore(`demo-${randomUUID()}`);
-    context = await createServerContext(await createWorkspace(firestore));
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture(await createWorkspace(firestore)));
 });
 
 function createDueSnooze(workspace, overrides = {}) {

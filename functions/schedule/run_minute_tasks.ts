@@ -29,7 +29,7 @@ async function runForEachConversation(services: ServerServices, query: Query, ta
     await runIndependently([...tasksByConversation.values()]);
 }
 
-/** In every workspace: ends the snoozes that are due, delivers unclaimed replies and gives up expired claims. */
+/** In every workspace: ends the snoozes that are due, delivers unclaimed replies and marks expired claims `unconfirmed`. */
 export function runMinuteTasks(services: ServerServices): Promise<void> {
     const dueSnoozes = services.firestore
         .collectionGroup('conversations')

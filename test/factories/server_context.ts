@@ -2,7 +2,7 @@ import {CHANNEL_TYPES} from '@domain/channel';
 import {invokeCallable} from '@functions/callable';
 
 import {getAdminFirestore, PROJECT_ID_WITHOUT_TRIGGERS} from './admin_app';
-import {createWorkspace} from './workspace';
+import {createConversation, createWorkspace} from './workspace';
 
 function createMemoryObjectStore() {
     const objects = new Map();
@@ -33,6 +33,12 @@ export async function createServerContext(serviceOverrides = {}) {
         pushRelay: {sendNotifications: jest.fn(async () => ({deadRegistrations: []}))},
         ...serviceOverrides,
     };
+}
+
+/** A server context, and a conversation with no messages that is assigned to `context.agent`. */
+export async function createConversationFixture(serviceOverrides = {}) {
+    const context = await createServerContext(serviceOverrides);
+    return {context, conversation: await createConversation(context, {assignee_agent_id: context.agent.id})};
 }
 
 export function invokeAs(context, caller, callable, request) {

@@ -2,7 +2,6 @@ import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
@@ -11,16 +10,10 @@ import {CreateBucketCommand, PutObjectCommand, S3Client} from '@aws-sdk/client-s
 import {LOOPBACK_HOST} from '@dev/addresses';
 import {waitUntil} from '@test/wait_until';
 
+import {findFreePorts} from './free_ports';
+
 const PORT_OPTIONS = ['s3', 'master', 'volume', 'filer'].flatMap((name) => [`${name}.port`, `${name}.port.grpc`]);
 const START_TIMEOUT_MS = 80_000;
-
-async function findFreePorts(count) {
-    const servers = Array.from({length: count}, () => createServer().listen(0, LOOPBACK_HOST));
-    await Promise.all(servers.map((server) => once(server, 'listening')));
-    const ports = servers.map((server) => server.address().port);
-    await Promise.all(servers.map((server) => once(server.close(), 'close')));
-    return ports;
-}
 
 async function createWritableBucket({endpoint, region, bucket, ...credentials}) {
     const client = new S3Client({endpoint, region, credentials, forcePathStyle: true});

@@ -1,12 +1,10 @@
 import {deleteDoc, doc, getDoc, setDoc, updateDoc} from 'firebase/firestore/lite';
 
+import {DAY_MS, MINUTE_MS} from '@test/factories/messaging';
 import {createConversation, updateDocument} from '@test/factories/workspace';
 
 import {CLIENT_DOCUMENT_BUILDERS} from './client_documents';
 import {createRulesWorkspace, isAllowed} from './rules_fixture';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let workspace;
 

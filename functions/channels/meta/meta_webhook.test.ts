@@ -48,7 +48,7 @@ describe('verification', () => {
     it('refuses another token', async () => {
         const {url, routeId} = await startWebhook();
 
-        expect((await requestVerification(url, routeId, 'guess')).status).toBe(403);
+        expect((await requestVerification(url, routeId, 'wrong-token')).status).toBe(403);
     });
 });
 

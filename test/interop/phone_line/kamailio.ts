@@ -2,31 +2,25 @@ import {spawn} from 'node:child_process';
 import {createHash} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
-import {connect, createServer} from 'node:net';
+import {connect} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
+import {LOOPBACK_HOST} from '@dev/addresses';
 import {waitUntil} from '@test/wait_until';
 
-const HOST = '127.0.0.1';
+import {findFreePorts} from '../free_ports';
+
 const SIP_DOMAIN = 'darhome.example';
 
-async function findFreePort() {
-    const server = createServer().listen(0, HOST);
-    await once(server, 'listening');
-    const {port} = server.address();
-    await once(server.close(), 'close');
-    return port;
-}
-
 async function probePort(port) {
-    const socket = connect(port, HOST);
+    const socket = connect(port, LOOPBACK_HOST);
     await once(socket, 'connect');
     socket.destroy();
 }
 
 export async function createKamailio() {
-    const port = await findFreePort();
+    const [port] = await findFreePorts(1);
     let child;
     let runtimeDirectory;
 
@@ -36,7 +30,7 @@ export async function createKamailio() {
             const configPath = path.join(__dirname, 'kamailio.cfg');
             child = spawn(
                 'kamailio',
-                ['-DD', '-E', '-f', configPath, '-l', `tcp:${HOST}:${port}`, '-Y', runtimeDirectory],
+                ['-DD', '-E', '-f', configPath, '-l', `tcp:${LOOPBACK_HOST}:${port}`, '-Y', runtimeDirectory],
                 {
                     // Debian installs it in /usr/sbin, which an ordinary user's PATH lacks.
                     env: {...process.env, PATH: `${process.env.PATH}:/usr/sbin`},
@@ -53,7 +47,7 @@ export async function createKamailio() {
             await rm(runtimeDirectory, {recursive: true});
         },
         buildCredentials: (extension, password = `secret-${extension}`) => ({
-            websocket_url: `ws://${HOST}:${port}`,
+            websocket_url: `ws://${LOOPBACK_HOST}:${port}`,
             sip_domain: SIP_DOMAIN,
             realm: SIP_DOMAIN,
             extension,
