@@ -16,7 +16,7 @@ export type AttachmentMetadata = {
 
 export type Attachment = AttachmentMetadata & {
     storage_key: string;
-    /** A customer's file is `pending` until it has been copied from the channel to the media store. */
+    /** A customer's file is `pending` until it has been copied to the media store. A retry can store a `failed` one. */
     state: 'pending' | 'stored' | 'failed';
 };
 

@@ -13,6 +13,7 @@ import {markConversationRead} from './conversations/mark_conversation_read';
 import {runMacro} from './conversations/run_macro';
 import {startConversation} from './conversations/start_conversation';
 import {updateConversation} from './conversations/update_conversation';
+import {copyInboundMedia} from './media/copy_inbound_media';
 import {createDownloadUrl} from './media/create_download_url';
 import {createUploadUrl} from './media/create_upload_url';
 import {sendMemberMessage} from './member_messages/send_member_message';
@@ -27,9 +28,16 @@ import {searchContacts} from './search/search_contacts';
 import {searchConversations} from './search/search_conversations';
 import type {ServerServices} from './services';
 
-// A customer's file is held in memory while it is copied, and a slow copy is attempted several times.
+// One invocation can deliver several replies in sequence.
 const MESSAGE_TRIGGER_OPTIONS = {
     document: 'workspaces/{workspaceId}/conversations/{conversationId}/messages/{messageId}',
+    retry: true,
+    timeoutSeconds: 540,
+} as const;
+
+// A customer's file is held in memory while it is copied, and a slow copy is attempted several times.
+const ATTACHMENT_TRIGGER_OPTIONS = {
+    document: 'workspaces/{workspaceId}/attachments/{attachmentId}',
     retry: true,
     timeoutSeconds: 540,
     memory: '1GiB',
@@ -91,6 +99,9 @@ export function createFunctions(getServices: () => ServerServices) {
                 await handleMessageCreated({...getServices(), workspaceId}, getTypedData(data));
             }
         }),
+        onAttachmentCreated: onDocumentCreated(ATTACHMENT_TRIGGER_OPTIONS, ({params: {workspaceId, attachmentId}}) =>
+            copyInboundMedia({...getServices(), workspaceId}, attachmentId),
+        ),
         onMemberMessageCreated: onDocumentCreated(
             MEMBER_MESSAGE_TRIGGER_OPTIONS,
             async ({data, params: {workspaceId}}) => {

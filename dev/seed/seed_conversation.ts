@@ -7,6 +7,7 @@ import type {CallerContext} from '@functions/callable';
 import {getMessagesCollection} from '@functions/collections';
 import {markConversationRead} from '@functions/conversations/mark_conversation_read';
 import {updateConversation} from '@functions/conversations/update_conversation';
+import {copyInboundMedia} from '@functions/media/copy_inbound_media';
 import {applyWatermark} from '@functions/messages/apply_receipt';
 import {handleMessageCreated} from '@functions/messages/handle_message_created';
 import {receiveMessage} from '@functions/messages/receive_message';
@@ -83,11 +84,12 @@ async function runAgentStep(context: SeedContext, conversationId: string, step: 
     }
 }
 
-/** Does the work of the message trigger at each message's own time, then marks the replies as read. */
+/** Does the work of the triggers at each message's own time, then marks the replies as read. */
 async function runTriggers(context: SeedContext, conversationId: string): Promise<void> {
     const {docs} = await getMessagesCollection(context, conversationId).orderBy('sequence').get();
     for (const message of docs.map((snapshot) => snapshot.data())) {
         await handleMessageCreated({...context, getCurrentTime: () => message.created_at}, message);
+        await Promise.all(message.attachment_ids.map((id) => copyInboundMedia(context, id)));
     }
     await applyWatermark(context, conversationId, 'read', context.getCurrentTime());
 }

@@ -1,5 +1,6 @@
 import {CHANNEL_TYPES} from '@domain/channel';
 import {createWorkspace, getDocuments} from '@test/factories/workspace';
+import {waitUntil} from '@test/wait_until';
 
 import {postCustomerInput} from './client';
 
@@ -13,6 +14,16 @@ it.each(CHANNEL_TYPES)('opens a conversation on %s', async (channel) => {
     expect(await getDocuments(workspace, 'conversations')).toMatchObject([
         {channel, contact_name: INPUT.name, last_message: {text: INPUT.text}},
     ]);
+});
+
+it("copies the customer's file to the media store, through the trigger", async () => {
+    const workspace = await createWorkspace();
+
+    await postCustomerInput(workspace.address, {...INPUT, sample: 'quote'});
+
+    await waitUntil(async () =>
+        expect(await getDocuments(workspace, 'attachments')).toMatchObject([{state: 'stored'}]),
+    );
 });
 
 it.each([

@@ -3,7 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type {Attachment, AttachmentRecord} from '@domain/attachment';
 import {DomainError} from '@domain/errors';
-import {buildMessagePreview, type Message} from '@domain/message';
+import {buildMessagePreview} from '@domain/message';
 
 import {UNKNOWN_MIME} from '../channels/event_fields';
 import {getCollection, getMessagesCollection} from '../collections';
@@ -13,12 +13,12 @@ import {runOptimisticTransaction, writeIfUnchanged} from '../optimistic_transact
 import type {WorkspaceContext} from '../services';
 import {prepareInboundFile} from './prepare_inbound_file';
 
-// A connector throws DomainError for a refusal that a repeat cannot change, such as a file past the size limit.
-const RETRY_OPTIONS = {
-    numOfAttempts: 3,
-    startingDelay: 250,
-    retry: (error: unknown) => !(error instanceof DomainError),
-};
+/** A connector throws `DomainError` for a refusal that a retry cannot change, such as a file past the size limit. */
+function isTransientError(error: unknown): boolean {
+    return !(error instanceof DomainError);
+}
+
+const RETRY_OPTIONS = {numOfAttempts: 3, startingDelay: 250, retry: isTransientError};
 
 async function copyFile(context: WorkspaceContext, record: AttachmentRecord): Promise<Partial<Attachment>> {
     const conversation = (await getConversationSnapshot(context, record.conversation_id)).data();
@@ -59,21 +59,25 @@ function saveCopyResult(context: WorkspaceContext, record: AttachmentRecord, res
     });
 }
 
-async function copyAttachment(context: WorkspaceContext, attachmentId: string): Promise<void> {
+/**
+ * Copies a customer's file from the channel to the media store. Idempotent. After a transient error it marks the
+ * attachment `failed` and rejects, so that Cloud Functions retries the trigger, which can still store the file.
+ */
+export async function copyInboundMedia(context: WorkspaceContext, attachmentId: string): Promise<void> {
     const record = (await getCollection(context, 'attachments').doc(attachmentId).get()).data();
-    if (record?.state !== 'pending') {
+    if (!record || record.state === 'stored') {
         return;
     }
-    const result = await backOff(() => copyFile(context, record), RETRY_OPTIONS).catch((error: unknown) => {
+    let result: Partial<Attachment>;
+    try {
+        result = await backOff(() => copyFile(context, record), RETRY_OPTIONS);
+    } catch (error) {
+        await saveCopyResult(context, record, {state: 'failed'});
+        if (isTransientError(error)) {
+            throw error;
+        }
         logger.error(`attachment (${attachmentId}) was not copied: ${String(error)}`);
-        return {state: 'failed' as const};
-    });
-    await saveCopyResult(context, record, result);
-}
-
-/** Copies a customer's files from the channel to the media store, one at a time to bound memory. Idempotent. */
-export async function copyInboundMedia(context: WorkspaceContext, message: Message): Promise<void> {
-    for (const attachment of message.attachments.filter(({state}) => state === 'pending')) {
-        await copyAttachment(context, attachment.id);
+        return;
     }
+    await saveCopyResult(context, record, result);
 }

@@ -20,7 +20,7 @@ function hasOggSignature(bytes: Uint8Array): boolean {
     return new TextDecoder().decode(bytes.subarray(0, 4)) === 'OggS';
 }
 
-/** Measures a picture and converts a voice note. A file that cannot be decoded is kept as it came. */
+/** Measures a picture and converts a voice note. A file that cannot be decoded is returned unchanged. */
 export async function prepareInboundFile(attachment: Attachment, file: DownloadedFile): Promise<PreparedFile> {
     try {
         if (attachment.type === 'image') {
