@@ -69,6 +69,8 @@ export type Message = {
     external_id: string | null;
     /** When a function claimed this reply for delivery. */
     claimed_at: number | null;
+    /** When an agent last pressed Retry. Absent until then. */
+    retried_at?: number;
 };
 
 const PREVIEW_CHARACTER_COUNT = 160;

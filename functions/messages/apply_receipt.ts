@@ -5,12 +5,13 @@ import type {WorkspaceDatabase} from '../collections';
 import {getRecentReplies} from './message_queries';
 import {advanceDelivery, updateDelivery} from './update_delivery';
 
-/** A retried reply keeps the `external_id` of its previous attempt until the new one has a result. */
+/** A retried reply keeps the `external_id` of its previous attempt until the channel reports a new one. */
 function isFromPreviousAttempt(reply: Message, {external_id: externalId}: DeliveryReceipt): boolean {
     if (externalId === null || reply.external_id === null) {
         return false;
     }
-    return reply.delivery === 'sending' ? externalId === reply.external_id : externalId !== reply.external_id;
+    const holdsPreviousId = reply.delivery === 'sending' || reply.delivery === 'unconfirmed';
+    return holdsPreviousId ? externalId === reply.external_id : externalId !== reply.external_id;
 }
 
 export function applyReceipt(database: WorkspaceDatabase, message: Message, receipt: DeliveryReceipt): Promise<void> {

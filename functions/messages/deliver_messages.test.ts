@@ -10,8 +10,9 @@ import {
     sendAndDeliverReply,
     uploadAttachment,
 } from '@test/factories/messaging';
-import {createServerContext} from '@test/factories/server_context';
-import {createConversation, getMessages} from '@test/factories/workspace';
+import {createConversationFixture} from '@test/factories/server_context';
+import {appendMessages} from '@test/factories/thread';
+import {getMessages} from '@test/factories/workspace';
 
 import {getCollection} from '../collections';
 import {deliverMessages} from './deliver_messages';
@@ -20,8 +21,7 @@ let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 const RATE_LIMITED = {outcome: 'retryable', code: 'channel_rate_limited'};
@@ -122,14 +122,17 @@ it('repeats a rate-limited reply at the next call, before any later one', async 
     expect(getDeliveredBodies(context)).toEqual(['First', 'First', 'Second']);
 });
 
-it('fails a reply that is still rate-limited after five minutes', async () => {
+it.each([
+    [4, {delivery: 'sending'}],
+    [5, {delivery: 'failed', failure_code: 'channel_rate_limited'}],
+])('leaves a rate-limited reply that has no retried_at and is %i minutes old as %j', async (ageMinutes, expected) => {
     context.connector.sendMessage.mockResolvedValue(RATE_LIMITED);
-    const reply = await sendAndDeliverReply(context, conversation);
-    advanceClock(context, 5 * MINUTE_MS);
+    const fields = {sender_type: 'agent', delivery: 'sending', created_at: Date.now() - ageMinutes * MINUTE_MS};
+    const [reply] = await appendMessages(context, conversation, [fields]);
 
     await deliverMessages(context, conversation.id);
 
-    expect(await getMessage(context, reply)).toMatchObject({delivery: 'failed', failure_code: 'channel_rate_limited'});
+    expect(await getMessage(context, reply)).toMatchObject(expected);
 });
 
 it('releases a reply when the media store fails before the channel call', async () => {

@@ -11,7 +11,7 @@ import {advanceDelivery, updateDelivery, type DeliveryReport} from './update_del
 /** Longer than any connector's timeout, so a claim of this age belongs to a function that has crashed. */
 const CLAIM_LIFETIME_MS = 2 * 60_000;
 
-/** A reply that the channel still postpones at this age fails, so that it stops blocking later ones. */
+/** A reply that is still postponed this long after it was sent or retried fails, so that it stops blocking later ones. */
 const RETRY_PERIOD_MS = 5 * 60_000;
 
 type NextReply = {reply: Message; isClaimExpired: boolean};
@@ -54,7 +54,8 @@ async function deliverNextReply(context: WorkspaceContext, conversationId: strin
     }
     const {reply, isClaimExpired} = next;
     const result: SendResult = isClaimExpired ? {outcome: 'unknown'} : await sendToChannel(context, reply);
-    const isPostponed = result.outcome === 'retryable' && context.getCurrentTime() - reply.created_at < RETRY_PERIOD_MS;
+    const elapsedMs = context.getCurrentTime() - (reply.retried_at ?? reply.created_at);
+    const isPostponed = result.outcome === 'retryable' && elapsedMs < RETRY_PERIOD_MS;
 
     await updateDelivery(context, reply, (current) => {
         // An agent's Retry has started another attempt, whose outcome is not this one's.

@@ -3,22 +3,22 @@ import {
     DAY_MS,
     getConversation,
     getMessage,
+    MINUTE_MS,
     reportMessage,
     reportReceipt,
     sendAgentMessage,
     sendAndDeliverReply,
 } from '@test/factories/messaging';
-import {createServerContext, invokeAs} from '@test/factories/server_context';
-import {createConversation} from '@test/factories/workspace';
+import {createConversationFixture, invokeAs} from '@test/factories/server_context';
 
+import {deliverMessages} from './deliver_messages';
 import {retryMessage} from './retry_message';
 
 let context;
 let conversation;
 
 beforeEach(async () => {
-    context = await createServerContext();
-    conversation = await createConversation(context, {assignee_agent_id: context.agent.id});
+    ({context, conversation} = await createConversationFixture());
 });
 
 const REFUSED = {outcome: 'refused', code: 'channel_refused'};
@@ -67,6 +67,39 @@ it("ignores the previous attempt's repeated failure receipt", async () => {
 
     expect(await getMessage(context, reply)).toMatchObject({delivery: 'sent'});
 });
+
+it('applies the failure receipt of a retry whose result was unknown', async () => {
+    const reply = await sendWithResult({outcome: 'sent', external_id: 'first-attempt'});
+    await reportReceipt(context, conversation, {delivery: 'failed', external_id: 'first-attempt'});
+    context.connector.sendMessage.mockResolvedValueOnce({outcome: 'unknown'});
+    await requestRetry(reply);
+
+    await reportReceipt(context, conversation, {
+        delivery: 'failed',
+        client_id: reply.id,
+        external_id: 'second-attempt',
+    });
+
+    expect(await getMessage(context, reply)).toMatchObject({delivery: 'failed', external_id: 'second-attempt'});
+});
+
+it.each([
+    [4, 'sending'],
+    [5, 'failed'],
+])(
+    '%i minutes after its retry, an hour-old reply that is rate-limited is %s',
+    async (elapsedMinutes, expectedDelivery) => {
+        const reply = await sendWithResult(REFUSED);
+        advanceClock(context, 60 * MINUTE_MS);
+        context.connector.sendMessage.mockResolvedValue({outcome: 'retryable', code: 'channel_rate_limited'});
+        await requestRetry(reply);
+        advanceClock(context, elapsedMinutes * MINUTE_MS);
+
+        await deliverMessages(context, conversation.id);
+
+        expect(await getMessage(context, reply)).toMatchObject({delivery: expectedDelivery});
+    },
+);
 
 it('refuses after the reply window has closed', async () => {
     const reply = await sendWithResult(REFUSED);

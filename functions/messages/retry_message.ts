@@ -25,10 +25,11 @@ export const retryMessage: Callable<'retryMessage'> = {
             if (reply.delivery !== 'failed' && reply.delivery !== 'unconfirmed') {
                 return reply;
             }
+            const now = context.getCurrentTime();
             if (reply.content?.type !== 'template') {
-                assertReplyWindowOpen(conversation, context.getCurrentTime());
+                assertReplyWindowOpen(conversation, now);
             }
-            return {...reply, delivery: 'sending', failure_code: null, claimed_at: null};
+            return {...reply, delivery: 'sending', failure_code: null, claimed_at: null, retried_at: now};
         });
         await deliverMessages(context, conversationId);
         return null;
