@@ -19,6 +19,7 @@ export const calls = {
     enterNumber: {en: 'Enter a number', ar: 'أدخل رقمًا'},
     plusHint: {en: 'Hold for plus', ar: 'اضغط مطوّلًا لإدخال علامة الزائد'},
     clearHint: {en: 'Hold to clear the number', ar: 'اضغط مطوّلًا لمسح الرقم'},
+    nothingToDial: {en: 'Enter a number first', ar: 'أدخل رقمًا أولًا'},
     nothingToPaste: {en: 'Copy a phone number first', ar: 'انسخ رقم هاتف أولًا'},
 
     emptyTitle: {en: 'No calls yet', ar: 'لا توجد مكالمات بعد'},

@@ -1,30 +1,14 @@
-import {randomUUID} from 'node:crypto';
-
 import {screen} from '@testing-library/react-native';
 
-import {getCollection} from '@functions/collections';
 import {CUSTOMER_NUMBER, launchConnected, waitForCallLogs} from '@test/app/phone_actions';
 import {pressButton} from '@test/app/user_actions';
+import {createCallLog} from '@test/factories/call_log';
 import {waitUntil} from '@test/wait_until';
 
 async function openEmptyHistory(role) {
     const context = await launchConnected('Calls', role);
     await screen.findByText('No calls yet');
     return context;
-}
-
-async function createCallLog(workspace, overrides = {}) {
-    const callLog = {
-        id: randomUUID(),
-        agent_id: workspace.agent.id,
-        direction: 'out',
-        number: CUSTOMER_NUMBER,
-        started_at: Date.now(),
-        duration_s: 192,
-        outcome: 'answered',
-        ...overrides,
-    };
-    await getCollection(workspace, 'callLogs').doc(callLog.id).set(callLog);
 }
 
 function waitForStoredLog({services}, outcome) {

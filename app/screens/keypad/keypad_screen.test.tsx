@@ -3,6 +3,7 @@ import {getStringAsync} from 'expo-clipboard';
 
 import {CUSTOMER_NUMBER, dialNumber, launchConnected, launchWithExtension, pressKeys} from '@test/app/phone_actions';
 import {launchSignedIn, openTab, pressButton} from '@test/app/user_actions';
+import {createCallLog} from '@test/factories/call_log';
 import {createWorkspace, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
 
@@ -109,6 +110,26 @@ describe('Keypad', () => {
         await pressButton('Delete digit');
 
         expect(await screen.findByText('98')).toBeOnTheScreen();
+    });
+
+    it('recalls the last outgoing call when Call is pressed with no number', async () => {
+        const {workspace} = await launchConnected('Calls');
+        await createCallLog(workspace, {started_at: 1});
+        await createCallLog(workspace, {direction: 'in', number: '204', started_at: 2});
+        await screen.findByRole('button', {name: /Incoming call/});
+        await openTab('Keypad');
+
+        await pressButton('Call');
+
+        expect(await screen.findByTestId('keypad.number')).toHaveTextContent('+966 50 000 0001');
+    });
+
+    it('asks for a number when there is none to recall', async () => {
+        await launchConnected('Keypad');
+
+        await pressButton('Call');
+
+        expect(await screen.findByText('Enter a number first')).toBeOnTheScreen();
     });
 
     it('dials a pasted number in E.164', async () => {

@@ -12,6 +12,7 @@ import {useShowError, useShowToast} from '@components/toast/toast_store';
 import {Touchable} from '@components/touchable';
 import {appendDialKey, extractDialInput} from '@domain/dial_input';
 import {useLocale} from '@i18n/locale_context';
+import {useCallLogs} from '@queries/call_logs';
 import {DIAL_KEY_SHAPE, DialPad} from '@screens/shared/phone/dial_pad';
 import {LineHeader} from '@screens/shared/phone/line_header';
 import {createStylesHook} from '@theme/theme_context';
@@ -34,8 +35,8 @@ export function KeypadScreen() {
     const placeCall = usePlaceCall();
     const lineNotice = useLineNotice();
     const isInCall = useIsInCall();
+    const {callLogs} = useCallLogs();
     const [input, setInput] = useState('');
-    const [lastDialledInput, setLastDialledInput] = useState('');
 
     async function pasteNumber() {
         const pastedInput = extractDialInput(await getStringAsync());
@@ -51,14 +52,18 @@ export function KeypadScreen() {
         setInput((currentInput) => currentInput.slice(0, -1));
     }
 
-    function dialInput() {
-        if (input === '') {
-            setInput(lastDialledInput);
-            return;
+    function recallLastNumber() {
+        const lastOutgoingCall = callLogs.find(({direction}) => direction === 'out');
+        if (lastOutgoingCall) {
+            setInput(lastOutgoingCall.number);
+        } else {
+            showToast({icon: 'dialpad', message: translate('calls.nothingToDial')});
         }
+    }
+
+    function dialInput() {
         placeCall(input);
         if (!isInCall) {
-            setLastDialledInput(input);
             setInput('');
         }
     }
@@ -76,7 +81,7 @@ export function KeypadScreen() {
         <Touchable
             aria-label={translate('calls.call')}
             disabled={lineNotice !== null}
-            onPress={dialInput}
+            onPress={input === '' ? recallLastNumber : dialInput}
             style={styles.callButton}
         >
             <Icon name='phone' size={30} color='onPrimary' />
