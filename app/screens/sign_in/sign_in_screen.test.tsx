@@ -175,6 +175,28 @@ describe('a session', () => {
         expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
     });
 
+    it('returns to Sign-in at the five-minute check after a revocation', async () => {
+        const workspace = await createWorkspace();
+        const {mock} = jest.spyOn(globalThis, 'setInterval');
+        await launchSignedIn(workspace, workspace.agent);
+        const [checkSession] = mock.calls.findLast(([, intervalMs]) => intervalMs === 5 * 60_000);
+        await revokeSession(workspace.agent);
+
+        checkSession();
+
+        expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
+    });
+
+    it('stays live when Android recreates the activity', async () => {
+        const workspace = await createWorkspace();
+        const device = await launchSignedIn(workspace, workspace.agent);
+
+        await device.recreateActivity();
+
+        await createConversation(workspace, {assignee_agent_id: workspace.agent.id});
+        expect(await screen.findByText('Noura Al-Salem')).toBeOnTheScreen();
+    });
+
     it('returns to Sign-in with the email filled in when the agent is deactivated', async () => {
         const workspace = await createWorkspace();
         await launchSignedIn(workspace, workspace.agent);
