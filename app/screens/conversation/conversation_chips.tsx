@@ -74,7 +74,7 @@ function PriorityChip({conversation: {priority}, onOpenPage}: Props) {
 function AssigneeChip({conversation, onOpenPage}: Props) {
     const {translate} = useLocale();
     const {assignee, assigneeName, team} = useConversationDetails(conversation);
-    const fullName = assigneeName ?? team?.name ?? translate('conversation.unassigned');
+    const fullName = assigneeName ?? team?.name ?? translate('inbox.unassigned');
     if (conversation.assignee_agent_id !== null && !assignee) {
         return null;
     }

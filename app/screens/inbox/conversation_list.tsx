@@ -1,17 +1,15 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useCallback, useEffect, useState} from 'react';
-import {RefreshControl} from 'react-native';
 
-import {useRefreshInbox} from '@actions/use_refresh_inbox';
 import {NO_SCROLL_ANCHORING} from '@components/scroll_anchoring';
 import type {Conversation} from '@domain/conversation';
 import type {InboxList} from '@queries/inbox/use_inbox_lists';
 import {useCurrentAgent} from '@session/session_context';
-import {useTheme} from '@theme/theme_context';
 
 import {ListFooter} from './list_footer';
 import {ConversationRow} from './row/conversation_row';
 import type {RowAction} from './row/row_actions';
+import {useRefreshControl} from './use_refresh_control';
 import {useRowSources} from './use_row_sources';
 
 type Props = {
@@ -25,12 +23,9 @@ function getConversationId({id}: Conversation): string {
 }
 
 export function ConversationList({list, isStatusShown, onRowAction}: Props) {
-    const {colors} = useTheme();
     const currentAgent = useCurrentAgent();
     const getRowSources = useRowSources(isStatusShown);
-    const refresh = useRefreshInbox();
-    // `refresh.isPending` is set a moment later, by when the native control would have retracted.
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshControl = useRefreshControl();
     const [swipedRowId, setSwipedRowId] = useState<string | null>(null);
 
     // onEndReached fires once for each length, which is too few when a page adds no row that matches the filters.
@@ -42,11 +37,6 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
             loadMore();
         }
     }, [rowCount, endReachedAtRowCount, loadMore]);
-
-    function refreshList(): void {
-        setIsRefreshing(true);
-        refresh.mutate(undefined, {onSettled: () => setIsRefreshing(false)});
-    }
 
     const handleRowAction = useCallback(
         (action: RowAction, conversation: Conversation) => {
@@ -80,15 +70,7 @@ export function ConversationList({list, isStatusShown, onRowAction}: Props) {
             onEndReached={() => setEndReachedAtRowCount(rowCount)}
             onEndReachedThreshold={2}
             onScrollBeginDrag={() => setSwipedRowId(null)}
-            refreshControl={
-                <RefreshControl
-                    refreshing={isRefreshing}
-                    onRefresh={refreshList}
-                    tintColor={colors.secondaryText}
-                    colors={[colors.link]}
-                    progressBackgroundColor={colors.tabBar}
-                />
-            }
+            refreshControl={refreshControl}
         />
     );
 }

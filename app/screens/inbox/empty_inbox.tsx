@@ -2,16 +2,18 @@ import {EmptyState} from '@components/empty_state';
 import {useLocale} from '@i18n/locale_context';
 import {DEFAULT_FILTERS, type InboxView} from '@queries/inbox/inbox_view';
 
+import {useRefreshControl} from './use_refresh_control';
+
 type Props = {view: InboxView; isFiltered: boolean; hasUnassigned: boolean; onChangeView: (view: InboxView) => void};
 
 export function EmptyInbox({view, isFiltered, hasUnassigned, onChangeView}: Props) {
     const {translate} = useLocale();
-    const title = translate('inbox.emptyTitle');
+    const commonProps = {title: translate('inbox.emptyTitle'), refreshControl: useRefreshControl()};
     if (isFiltered) {
         return (
             <EmptyState
+                {...commonProps}
                 icon='tune-variant'
-                title={title}
                 body={translate('inbox.emptyFilteredBody')}
                 action={{
                     label: translate('inbox.clearFilters'),
@@ -23,8 +25,8 @@ export function EmptyInbox({view, isFiltered, hasUnassigned, onChangeView}: Prop
     if (view.segment === 'mine' && hasUnassigned) {
         return (
             <EmptyState
+                {...commonProps}
                 icon='check'
-                title={title}
                 body={translate('inbox.emptyMineBody')}
                 action={{
                     label: translate('inbox.showUnassigned'),
@@ -33,5 +35,5 @@ export function EmptyInbox({view, isFiltered, hasUnassigned, onChangeView}: Prop
             />
         );
     }
-    return <EmptyState icon='check' title={title} body={translate('inbox.emptyBody')} />;
+    return <EmptyState {...commonProps} icon='check' body={translate('inbox.emptyBody')} />;
 }

@@ -14,7 +14,13 @@ import type {RowAction} from './row/row_actions';
 
 export type RowSheetState = {conversationId: string; page: ConversationSheetPage | null};
 
-function getChange(action: 'resolve' | 'reopen' | 'take', agentId: string): ConversationChange {
+const UNDO_MESSAGE_KEYS = {
+    resolve: 'conversation.resolvedToast',
+    reopen: 'conversation.openToast',
+    take: 'inbox.takeDone',
+} as const;
+
+function getChange(action: keyof typeof UNDO_MESSAGE_KEYS, agentId: string): ConversationChange {
     return action === 'take'
         ? {type: 'assign_agent', value: agentId}
         : {type: 'set_status', value: action === 'resolve' ? 'resolved' : 'open'};
@@ -38,7 +44,7 @@ export function useRowActions() {
                 primeConversation(conversation);
                 setSheet({conversationId: conversation.id, page: action});
             } else {
-                const undoMessage = translate(`inbox.${action}Done`, {name: conversation.contact_name});
+                const undoMessage = translate(UNDO_MESSAGE_KEYS[action], {name: conversation.contact_name});
                 changeConversation(conversation, [getChange(action, agentId)], {undoMessage});
             }
         },

@@ -1,24 +1,25 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@components/button';
 import {Sheet} from '@components/sheet';
 import {useLocale} from '@i18n/locale_context';
 import {DEFAULT_FILTERS, type InboxFilters} from '@queries/inbox/inbox_view';
-import {GUTTER} from '@theme/dimensions';
+import {useWorkspaceList} from '@queries/workspace_lists';
+import {LabelOptions} from '@screens/shared/conversation_sheets/label_options';
+import {isSearchNeeded} from '@screens/shared/conversation_sheets/searchable_options';
 
+import {toggleValue} from './active_filters';
 import {AssigneeFilterPage} from './assignee_filter_page';
 import type {FilterPageProps} from './filter_page_props';
-import {LabelFilterPage} from './label_filter_page';
 import {MainFilterPage} from './main_filter_page';
+import {useAssigneeFilterOptions} from './use_assignee_filter_options';
 
 type Props = FilterPageProps & {isOpen: boolean; onClose: () => void};
-
-const styles = StyleSheet.create({footer: {paddingHorizontal: GUTTER, paddingTop: 12}});
 
 /** A choice applies at once, so the list is ready when the sheet closes, however it is closed. */
 export function FilterSheet({isOpen, onClose, view, onChangeFilters}: Props) {
     const {translate} = useLocale();
+    const optionsByPage = {filter: [], label: useWorkspaceList('labels'), assignee: useAssigneeFilterOptions(view)};
     const [page, setPage] = useState<'filter' | 'label' | 'assignee'>('filter');
     const [wasOpen, setWasOpen] = useState(isOpen);
     if (isOpen !== wasOpen) {
@@ -33,27 +34,30 @@ export function FilterSheet({isOpen, onClose, view, onChangeFilters}: Props) {
         setPage('filter');
     }
 
+    const {labelIds} = view.filters;
+    const toggleLabel = (labelId: string) => onChangeFilters({labelIds: toggleValue(labelIds, labelId)});
     const isMainPage = page === 'filter';
-    const resetButton = (
-        <Button variant='text' label={translate('inbox.reset')} onPress={() => onChangeFilters(DEFAULT_FILTERS)} />
-    );
+    const headerActions = {
+        filter: (
+            <Button variant='text' label={translate('inbox.reset')} onPress={() => onChangeFilters(DEFAULT_FILTERS)} />
+        ),
+        label: <Button variant='text' label={translate('common.done')} onPress={onClose} />,
+        assignee: null,
+    };
+    const showButton = <Button label={translate('inbox.showConversations')} onPress={onClose} />;
     return (
         <Sheet
             isOpen={isOpen}
             title={translate(`inbox.${page}`)}
-            headerAction={isMainPage ? resetButton : null}
+            hasTextInput={isSearchNeeded(optionsByPage[page])}
+            headerAction={headerActions[page]}
+            footer={isMainPage ? showButton : null}
             onBack={isMainPage ? undefined : () => setPage('filter')}
             onClose={onClose}
         >
             {isMainPage ? <MainFilterPage view={view} onChangeFilters={onChangeFilters} onOpenPage={setPage} /> : null}
-            {page === 'label' ? <LabelFilterPage view={view} onChangeFilters={onChangeFilters} /> : null}
-            {page === 'assignee' ? (
-                <AssigneeFilterPage view={view} onChangeFilters={selectAssignee} />
-            ) : (
-                <View style={styles.footer}>
-                    <Button label={translate('inbox.showConversations')} onPress={onClose} />
-                </View>
-            )}
+            {page === 'label' ? <LabelOptions selectedIds={labelIds} onToggle={toggleLabel} /> : null}
+            {page === 'assignee' ? <AssigneeFilterPage view={view} onChangeFilters={selectAssignee} /> : null}
         </Sheet>
     );
 }

@@ -7,7 +7,7 @@ import type {Agent} from '@domain/agent';
 import type {Conversation} from '@domain/conversation';
 import {useLocale} from '@i18n/locale_context';
 
-import {getSwipeActions, type RowAction} from './row_actions';
+import {getSwipeActions, ROW_ACTION_LABEL_KEYS, type RowAction} from './row_actions';
 import {ROW_TEXT_INSET, RowBody} from './row_body';
 import {buildRowContent, formatRowLabel, type RowSources} from './row_content';
 import {SwipeableRow} from './swipeable_row';
@@ -48,7 +48,7 @@ export const ConversationRow = memo(function ConversationRow(props: Props) {
                     aria-label={formatRowLabel(conversation, content, locale)}
                     accessibilityActions={screenReaderActions.map((name) => ({
                         name,
-                        label: locale.translate(`inbox.${name}`),
+                        label: locale.translate(ROW_ACTION_LABEL_KEYS[name]),
                     }))}
                     onAccessibilityAction={handleAccessibilityAction}
                     onPress={isSwiped ? undefined : () => onAction('open', conversation)}

@@ -2,6 +2,7 @@ import type {IconName} from '@components/icon';
 import type {Agent} from '@domain/agent';
 import type {Conversation} from '@domain/conversation';
 import {canChangeAssignee} from '@domain/permissions';
+import type {MessageKey} from '@i18n/catalogs';
 import type {ColorName} from '@theme/themes';
 
 export type SwipeAction = 'resolve' | 'reopen' | 'snooze' | 'take';
@@ -11,6 +12,14 @@ export type RowAction = SwipeAction | 'open' | 'menu';
 export type SwipeActions = Record<'start' | 'end', SwipeAction[]>;
 
 export const SWIPE_ACTION_WIDTH = 72;
+
+export const ROW_ACTION_LABEL_KEYS: Record<SwipeAction | 'menu', MessageKey> = {
+    resolve: 'conversation.resolve',
+    reopen: 'conversation.reopen',
+    snooze: 'conversation.snooze',
+    take: 'inbox.take',
+    menu: 'conversation.menu',
+};
 
 export const SWIPE_ACTION_STYLES: Record<SwipeAction, {icon: IconName; background: ColorName}> = {
     resolve: {icon: 'check', background: 'successFill'},

@@ -51,7 +51,7 @@ describe('the snippet', () => {
     });
 
     it.each([
-        ['queued', 'sending'],
+        ['queued', 'queued'],
         ['failed', 'failed'],
     ])('marks a %s outbox message as %s', (state, marker) => {
         const {snippet} = buildContent({}, {unsentMessage: buildOutboxMessage(state, 'On its way')});

@@ -1,7 +1,9 @@
+import type {MessageStatus} from '@components/message_list/thread_message';
 import type {Agent} from '@domain/agent';
 import type {Conversation} from '@domain/conversation';
-import type {Delivery, MessageKind, MessagePreview} from '@domain/message';
+import type {MessageKind, MessagePreview} from '@domain/message';
 import type {Label, Team} from '@domain/workspace';
+import type {MessageKey} from '@i18n/catalogs';
 import {formatMessagePreview} from '@i18n/format_preview';
 import {formatRowTime, formatWakeTime} from '@i18n/format_time';
 import type {Locale} from '@i18n/locale';
@@ -22,7 +24,7 @@ export type RowSources = {
 
 export type Snippet = {
     /** What precedes the text. Null for a customer's message. */
-    marker: Delivery | 'privateNote' | 'draft' | 'noteDraft' | null;
+    marker: MessageStatus | 'privateNote' | 'draft' | 'noteDraft' | null;
     contentType: MessagePreview['content_type'];
     text: string;
 };
@@ -61,7 +63,7 @@ function getDraftSnippet(draft: Draft, locale: Locale): Snippet | undefined {
 }
 
 function getUnsentSnippet({state, attachment, body}: OutboxMessage, locale: Locale): Snippet {
-    const marker = state === 'failed' ? 'failed' : 'sending';
+    const marker = state === 'failed' ? 'failed' : 'queued';
     return buildLocalSnippet({marker, contentType: attachment?.type ?? null, text: body}, locale);
 }
 
@@ -101,6 +103,13 @@ export function buildRowContent(sources: RowSources, locale: Locale) {
     };
 }
 
+function getMarkerKey(marker: NonNullable<Snippet['marker']>): MessageKey {
+    if (marker === 'draft' || marker === 'noteDraft') {
+        return `inbox.${marker}`;
+    }
+    return marker === 'privateNote' ? 'thread.noteOptions' : `thread.${marker}`;
+}
+
 /** What a screen reader says. It starts with the customer's name. */
 export function formatRowLabel(conversation: Conversation, content: RowContent, locale: Locale): string {
     const {translate} = locale;
@@ -110,13 +119,13 @@ export function formatRowLabel(conversation: Conversation, content: RowContent, 
         conversation.contact_name,
         unreadCount > 0 && translate('common.unreadCount', {count: unreadCount}),
         content.hasFailure && translate('inbox.messageFailed'),
-        content.snippet.marker && translate(`inbox.${content.snippet.marker}`),
+        content.snippet.marker && translate(getMarkerKey(content.snippet.marker)),
         content.snippet.text,
         content.time,
         translate(`channel.${conversation.channel}`),
         waitingSince !== null &&
             translate('inbox.waitingSince', {time: formatRowTime(waitingSince, content.now, locale)}),
-        priority !== 'none' && translate('inbox.priorityValue', {priority: translate(`priority.${priority}`)}),
+        priority !== 'none' && translate('conversation.priorityChip', {value: translate(`priority.${priority}`)}),
         content.statusText,
         assigneeName && translate('inbox.assignedTo', {name: assigneeName}),
         ...content.labels.map(({title}) => title),

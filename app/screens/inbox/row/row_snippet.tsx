@@ -1,11 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
 import {Icon, type IconName} from '@components/icon';
+import type {MessageStatus} from '@components/message_list/thread_message';
 import {CONTENT_TYPE_ICONS} from '@components/model_icons';
 import {Text} from '@components/text';
-import type {Delivery} from '@domain/message';
 import {useLocale} from '@i18n/locale_context';
 import type {ColorName} from '@theme/themes';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import type {Snippet} from './row_content';
 
@@ -13,7 +14,8 @@ type Props = {snippet: Snippet; isUnread: boolean};
 
 const ICON_SIZE = 16;
 
-const MARKER_ICONS: Record<Delivery | 'privateNote', {name: IconName; color?: ColorName}> = {
+const MARKER_ICONS: Record<MessageStatus | 'privateNote', {name: IconName; color?: ColorName}> = {
+    queued: {name: 'clock-outline'},
     sending: {name: 'clock-outline'},
     unconfirmed: {name: 'help-circle-outline', color: 'warning'},
     sent: {name: 'check'},
@@ -31,7 +33,7 @@ const styles = StyleSheet.create({
 function SnippetMarker({marker}: {marker: NonNullable<Snippet['marker']>}) {
     const {translate} = useLocale();
     return marker === 'draft' || marker === 'noteDraft' ? (
-        <Text size={14} color='error'>
+        <Text size={14} color='error' maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {translate(`inbox.${marker}`)}
         </Text>
     ) : (

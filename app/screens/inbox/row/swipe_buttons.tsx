@@ -8,7 +8,13 @@ import {useLocale} from '@i18n/locale_context';
 import {useTheme} from '@theme/theme_context';
 import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
-import {SWIPE_ACTION_STYLES, SWIPE_ACTION_WIDTH, type SwipeAction, type SwipeActions} from './row_actions';
+import {
+    ROW_ACTION_LABEL_KEYS,
+    SWIPE_ACTION_STYLES,
+    SWIPE_ACTION_WIDTH,
+    type SwipeAction,
+    type SwipeActions,
+} from './row_actions';
 
 type Props = {
     edge: keyof SwipeActions;
@@ -35,7 +41,7 @@ export function SwipeButtons({edge, actions, offset, onAction}: Props) {
             {actions.map((action, index) => (
                 <Touchable
                     key={action}
-                    aria-label={translate(`inbox.${action}`)}
+                    aria-label={translate(ROW_ACTION_LABEL_KEYS[action])}
                     onPress={() => onAction(action)}
                     style={[
                         styles.button,
@@ -51,7 +57,7 @@ export function SwipeButtons({edge, actions, offset, onAction}: Props) {
                         numberOfLines={1}
                         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                     >
-                        {translate(`inbox.${action}`)}
+                        {translate(ROW_ACTION_LABEL_KEYS[action])}
                     </Text>
                 </Touchable>
             ))}

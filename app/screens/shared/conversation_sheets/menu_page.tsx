@@ -55,7 +55,7 @@ export function MenuPage({conversation, onClose, onOpenPage, onViewCustomer}: Pr
                     hasChevron
                     icon='account-outline'
                     label={translate('conversation.assign')}
-                    value={joinDetails([assigneeName, team?.name], locale) || translate('conversation.unassigned')}
+                    value={joinDetails([assigneeName, team?.name], locale) || translate('inbox.unassigned')}
                     onPress={() => onOpenPage('assign')}
                 />
                 <OptionRow
