@@ -7,7 +7,9 @@ export type TransferState = {type: 'settled' | 'receiving' | 'unavailable'} | {t
 
 const BYTES_PER_KILOBYTE = 1024;
 
-const FRAME = {minWidth: 160, maxWidth: 224, minHeight: 112, maxHeight: 280};
+export const MAX_THUMBNAIL_WIDTH = 224;
+
+const FRAME = {minWidth: 160, maxWidth: MAX_THUMBNAIL_WIDTH, minHeight: 112, maxHeight: 280};
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
 /** A photo or a video, which is drawn as a thumbnail. */

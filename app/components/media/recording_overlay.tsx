@@ -9,6 +9,7 @@ import {Icon} from '../icon';
 import {IconButton} from '../icon_button';
 import {KeyboardInset} from '../keyboard/keyboard_inset';
 import {Text} from '../text';
+import {useAnnouncement} from '../use_announcement';
 import {Waveform, WAVEFORM_BAR_COUNT} from './waveform';
 
 type Props = {
@@ -47,6 +48,8 @@ export function RecordingOverlay({mode, levels, durationSeconds, onSend, onDisca
     const {translate} = useLocale();
     const isHandsFree = mode === 'hands_free';
     const isCancelling = mode === 'cancelling';
+    const limitNotice = durationSeconds >= MAX_VOICE_NOTE_SECONDS ? translate('media.recordingFull') : null;
+    useAnnouncement(limitNotice);
     const buttonProps = {size: 52, iconSize: 24, color: 'onPrimary'} as const;
     return (
         <View
@@ -61,16 +64,9 @@ export function RecordingOverlay({mode, levels, durationSeconds, onSend, onDisca
                         <Text role='timer' weight='semibold' color='onPrimary' direction='ltr' style={styles.time}>
                             {`${formatDuration(durationSeconds)} / ${formatDuration(MAX_VOICE_NOTE_SECONDS)}`}
                         </Text>
-                        {durationSeconds >= MAX_VOICE_NOTE_SECONDS ? (
-                            <Text
-                                role='alert'
-                                accessibilityLiveRegion='polite'
-                                size={13}
-                                weight='medium'
-                                color='onPrimary'
-                                align='center'
-                            >
-                                {translate('media.recordingFull')}
+                        {limitNotice ? (
+                            <Text role='alert' size={13} weight='medium' color='onPrimary' align='center'>
+                                {limitNotice}
                             </Text>
                         ) : null}
                         {isHandsFree ? (

@@ -38,6 +38,7 @@ const useStyles = createStylesHook(({colors}) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 16,
+        padding: GUTTER,
         pointerEvents: 'box-none',
     },
 }));

@@ -45,8 +45,8 @@ const useStyles = createStylesHook(({colors}) => ({
     outgoingButton: {backgroundColor: colors.surface},
     time: {minWidth: 28, fontVariant: ['tabular-nums']},
     speed: {
-        minWidth: 32,
-        height: SPEED_HEIGHT,
+        minWidth: 36,
+        minHeight: SPEED_HEIGHT,
         justifyContent: 'center',
         borderRadius: RADII.tag,
         backgroundColor: colors.fill,

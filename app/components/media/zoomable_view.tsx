@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {clamp, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {ANIMATION_DURATION_MS} from '@theme/dimensions';
+
+import {clampTransform, zoomAroundPoint, type ZoomTransform} from './zoom_geometry';
 
 type Props = {
     /** Of the content, which is centred and fitted to the screen. */
@@ -14,7 +16,6 @@ type Props = {
     children: ReactNode;
 };
 
-const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const DISMISS_DISTANCE = 120;
 const TIMING = {duration: ANIMATION_DURATION_MS};
@@ -22,31 +23,32 @@ const TIMING = {duration: ANIMATION_DURATION_MS};
 /** Fills the screen. Pinch or double-tap to zoom, drag to pan, and drag vertically while zoomed out to dismiss. */
 export function ZoomableView({aspectRatio, onDismiss, children}: Props) {
     const {width, height} = useSafeAreaFrame();
-    const contentWidth = Math.min(width, height * aspectRatio);
-    const contentHeight = contentWidth / aspectRatio;
     const scale = useSharedValue(1);
     const offsetX = useSharedValue(0);
     const offsetY = useSharedValue(0);
 
-    /** Animates to the nearest position at which no edge of the content has moved inside the screen. */
-    const settleAt = (targetScale: number, x: number, y: number) => {
+    const getTransform = (): ZoomTransform => {
         'worklet';
-        const maxX = Math.max(0, (contentWidth * targetScale - width) / 2);
-        const maxY = Math.max(0, (contentHeight * targetScale - height) / 2);
-        scale.set(withTiming(targetScale, TIMING));
-        offsetX.set(withTiming(clamp(x, -maxX, maxX), TIMING));
-        offsetY.set(withTiming(clamp(y, -maxY, maxY), TIMING));
+        return {scale: scale.get(), x: offsetX.get(), y: offsetY.get()};
+    };
+
+    const animateWithinBounds = (transform: ZoomTransform) => {
+        'worklet';
+        const target = clampTransform(transform, aspectRatio, {width, height});
+        scale.set(withTiming(target.scale, TIMING));
+        offsetX.set(withTiming(target.x, TIMING));
+        offsetY.set(withTiming(target.y, TIMING));
     };
 
     const pinch = Gesture.Pinch()
         .onChange(({scaleChange, focalX, focalY}) => {
-            const factor = clamp(scale.get() * scaleChange, 1, MAX_SCALE) / scale.get();
-            // Keeps the point between the fingers where it is.
-            offsetX.set(offsetX.get() * factor + (focalX - width / 2) * (1 - factor));
-            offsetY.set(offsetY.get() * factor + (focalY - height / 2) * (1 - factor));
-            scale.set(scale.get() * factor);
+            const focalPoint = {x: focalX - width / 2, y: focalY - height / 2};
+            const transform = zoomAroundPoint(getTransform(), scale.get() * scaleChange, focalPoint);
+            scale.set(transform.scale);
+            offsetX.set(transform.x);
+            offsetY.set(transform.y);
         })
-        .onEnd(() => settleAt(scale.get(), offsetX.get(), offsetY.get()));
+        .onEnd(() => animateWithinBounds(getTransform()));
 
     const pan = Gesture.Pan()
         .maxPointers(1)
@@ -58,7 +60,7 @@ export function ZoomableView({aspectRatio, onDismiss, children}: Props) {
             if (isCompleted && scale.get() === 1 && Math.abs(translationY) > DISMISS_DISTANCE) {
                 scheduleOnRN(onDismiss);
             } else {
-                settleAt(scale.get(), offsetX.get(), offsetY.get());
+                animateWithinBounds(getTransform());
             }
         });
 
@@ -66,7 +68,7 @@ export function ZoomableView({aspectRatio, onDismiss, children}: Props) {
         .numberOfTaps(2)
         .onEnd(({x, y}) => {
             const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-            settleAt(targetScale, (x - width / 2) * (1 - targetScale), (y - height / 2) * (1 - targetScale));
+            animateWithinBounds(zoomAroundPoint(getTransform(), targetScale, {x: x - width / 2, y: y - height / 2}));
         });
 
     const transformStyle = useAnimatedStyle(() => ({

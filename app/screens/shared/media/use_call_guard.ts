@@ -1,13 +1,9 @@
 import {useCallback, useEffect} from 'react';
 
-import type {Call} from '@actions/phone/call';
+import {isCallInProgress} from '@actions/phone/call';
 import {usePhoneStore} from '@actions/phone/phone_store';
 import {useShowToast} from '@components/toast/toast_store';
 import {useLocale} from '@i18n/locale_context';
-
-function isInProgress(call: Call | null): boolean {
-    return call !== null && !call.end;
-}
 
 /**
  * A player or the recorder would take the audio session away from a phone call. This calls `onCallStart`, which must
@@ -18,10 +14,10 @@ export function useCallGuard(onCallStart: () => void): () => boolean {
     const showToast = useShowToast();
     const {translate} = useLocale();
 
-    useEffect(() => store.subscribe(({call}) => isInProgress(call) && onCallStart()), [store, onCallStart]);
+    useEffect(() => store.subscribe(({call}) => isCallInProgress(call) && onCallStart()), [store, onCallStart]);
 
     return useCallback(() => {
-        const isInCall = isInProgress(store.getState().call);
+        const isInCall = isCallInProgress(store.getState().call);
         if (isInCall) {
             showToast({icon: 'phone-in-talk-outline', message: translate('media.unavailableInCall')});
         }

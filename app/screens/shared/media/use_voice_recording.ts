@@ -1,4 +1,5 @@
 import {useCallback, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useStore} from 'zustand';
 
 import {useSaveAttachment} from '@actions/use_draft_attachments';
@@ -47,7 +48,11 @@ export function useVoiceRecording({destination, onRecorded}: VoiceRecordingOptio
         setIsPermissionDenied((await capture.startCapture()) === 'permission_denied');
     }
 
-    const startHandsFree = () => void startRecording('hands_free').catch(reportError);
+    function startHandsFree(): void {
+        // The overlay does not cover the keyboard, and a keystroke would unmount the button and so discard the recording.
+        Keyboard.dismiss();
+        startRecording('hands_free').catch(reportError);
+    }
 
     function showHint(): void {
         showToast({

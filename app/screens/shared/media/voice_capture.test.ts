@@ -45,7 +45,7 @@ it('discards a recording that the microphone starts after the finger has lifted'
     expect(recorder.recordings).toEqual([{state: 'discarded'}]);
 });
 
-it('discards a recording that is too short to be meant', async () => {
+it('discards a recording that is shorter than the minimum duration', async () => {
     const {startCapture, finishCapture, recorder} = createTestCapture();
     await startCapture();
     jest.advanceTimersByTime(200);

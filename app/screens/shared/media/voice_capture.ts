@@ -80,7 +80,7 @@ export function createVoiceCapture(recorder: VoiceRecorder) {
         }
     }
 
-    /** Resolves to null when nothing, or too little to be meant, was recorded. */
+    /** Resolves to null when the recording is shorter than `MIN_DURATION_SECONDS`. */
     async function finishCapture(): Promise<LocalFile | null> {
         sampleLevel();
         const {levels, durationSeconds} = store.getState();
