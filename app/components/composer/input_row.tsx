@@ -5,7 +5,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useLocale} from '@i18n/locale_context';
 import {getHitSlop, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
-import {getFontStyle} from '@theme/typography';
+import {FONT_SCALE_LIMIT, getFontStyle} from '@theme/typography';
 
 import {IconButton} from '../icon_button';
 import {TextInput, type TextInputHandle, type TextInputProps} from '../text_input';
@@ -72,7 +72,7 @@ export function InputRow({
     const focusInput = () => inputRef.current?.focus();
     useImperativeHandle(ref, () => ({focus: focusInput}));
 
-    const lineHeight = LINE_HEIGHT * PixelRatio.getFontScale();
+    const lineHeight = LINE_HEIGHT * Math.min(PixelRatio.getFontScale(), FONT_SCALE_LIMIT);
     const heightRatio = hasAttachments ? MAX_HEIGHT_RATIO_WITH_ATTACHMENTS : MAX_HEIGHT_RATIO;
     const fittingLineCount = Math.floor((heightRatio * useSafeAreaFrame().height) / lineHeight);
     const maxHeight = Math.min(MAX_LINE_COUNT, Math.max(1, fittingLineCount)) * lineHeight;

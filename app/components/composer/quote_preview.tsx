@@ -5,6 +5,7 @@ import {formatMessagePreview} from '@i18n/format_preview';
 import {useLocale} from '@i18n/locale_context';
 import {RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {Icon} from '../icon';
 import {IconButton} from '../icon_button';
@@ -12,6 +13,8 @@ import {CONTENT_TYPE_ICONS} from '../model_icons';
 import {Text} from '../text';
 
 type Props = {title: string; quote: MessagePreview; onRemove: () => void};
+
+const LINE_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT};
 
 const useStyles = createStylesHook(({colors}) => ({
     card: {
@@ -37,12 +40,12 @@ export function QuotePreview({title, quote, onRemove}: Props) {
         <View style={styles.card}>
             <View style={styles.stripe} />
             <View accessible style={styles.texts}>
-                <Text size={13} weight='semibold' color='link' numberOfLines={1}>
+                <Text size={13} weight='semibold' color='link' {...LINE_PROPS}>
                     {title}
                 </Text>
                 <View style={styles.snippetRow}>
                     {quote.content_type ? <Icon name={CONTENT_TYPE_ICONS[quote.content_type]} size={15} /> : null}
-                    <Text size={13} direction='content' numberOfLines={1} style={styles.snippet}>
+                    <Text size={13} direction='content' {...LINE_PROPS} style={styles.snippet}>
                         {formatMessagePreview(quote, locale)}
                     </Text>
                 </View>

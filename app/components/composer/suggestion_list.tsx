@@ -7,6 +7,7 @@ import {createStylesHook} from '@theme/theme_context';
 import {Divider} from '../divider';
 import {Icon, type IconName} from '../icon';
 import {Text} from '../text';
+import {useAnnouncement} from '../use_announcement';
 
 type Props<Item> = {
     items: Item[];
@@ -36,6 +37,7 @@ const useStyles = createStylesHook(({colors}) => ({
 /** A FlatList, because the card takes its height from the rows and a FlashList cannot supply one. */
 export function SuggestionList<Item extends {id: string}>({items, renderItem, emptyIcon, emptyMessage}: Props<Item>) {
     const styles = useStyles();
+    useAnnouncement(items.length === 0 ? emptyMessage : null);
     return (
         <View testID='composer.suggestions' style={styles.card}>
             {items.length > 0 ? (
@@ -49,7 +51,7 @@ export function SuggestionList<Item extends {id: string}>({items, renderItem, em
             ) : (
                 <View style={styles.empty}>
                     <Icon name={emptyIcon} size={20} />
-                    <Text accessibilityLiveRegion='polite' size={14} color='secondaryText' style={styles.emptyMessage}>
+                    <Text size={14} color='secondaryText' style={styles.emptyMessage}>
                         {emptyMessage}
                     </Text>
                 </View>

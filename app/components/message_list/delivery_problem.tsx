@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Locale} from '@i18n/locale';
@@ -7,16 +8,25 @@ import {MIN_TOUCH_TARGET} from '@theme/dimensions';
 import {Icon} from '../icon';
 import {Text} from '../text';
 import {Touchable} from '../touchable';
+import {DiscardSheet} from './discard_sheet';
 import {MESSAGE_ACTIONS} from './message_actions';
 import {useMessageContext} from './message_context';
 import {getMessageActions, type ThreadMessage} from './thread_message';
 
 const styles = StyleSheet.create({
-    problem: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10, marginVertical: -6},
-    reason: {flexDirection: 'row', flexShrink: 1, gap: 5, paddingVertical: 10},
+    problem: {
+        alignSelf: 'stretch',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        columnGap: 10,
+    },
+    // Leaves room for one short action. Wider actions wrap below it.
+    reason: {maxWidth: '78%', flexDirection: 'row', gap: 5, paddingTop: 4},
     icon: {paddingTop: 2},
     reasonText: {flexShrink: 1},
-    actions: {flexDirection: 'row', gap: 8},
+    actions: {flexDirection: 'row', gap: 8, marginTop: -4, marginBottom: -8},
     action: {minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},
 });
 
@@ -36,6 +46,7 @@ export function DeliveryProblem({message}: {message: ThreadMessage}) {
     const locale = useLocale();
     const {translate} = locale;
     const {capabilities, onAction} = useMessageContext();
+    const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
     const isUnconfirmed = message.delivery === 'unconfirmed';
     const color = isUnconfirmed ? 'noteText' : 'error';
     const actions = getMessageActions(message, capabilities).filter((action) => action !== 'copy');
@@ -52,7 +63,13 @@ export function DeliveryProblem({message}: {message: ThreadMessage}) {
                 </View>
                 <View style={styles.actions}>
                     {actions.map((action) => (
-                        <Touchable key={action} onPress={() => onAction(action, message)} style={styles.action}>
+                        <Touchable
+                            key={action}
+                            onPress={() =>
+                                action === 'delete' ? setIsConfirmingDelete(true) : onAction(action, message)
+                            }
+                            style={styles.action}
+                        >
                             <Text size={13} weight='semibold' color={action === 'delete' ? 'secondaryText' : 'link'}>
                                 {translate(MESSAGE_ACTIONS[action].labelKey)}
                             </Text>
@@ -65,6 +82,11 @@ export function DeliveryProblem({message}: {message: ThreadMessage}) {
                     {translate('thread.unconfirmedExplanation')}
                 </Text>
             ) : null}
+            <DiscardSheet
+                isOpen={isConfirmingDelete}
+                onClose={() => setIsConfirmingDelete(false)}
+                onConfirm={() => onAction('delete', message)}
+            />
         </>
     );
 }

@@ -5,7 +5,7 @@ import {useLocale} from '@i18n/locale_context';
 import {RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
 
-import {hasThumbnail} from '../media/attachment_display';
+import {hasThumbnail, MAX_THUMBNAIL_WIDTH} from '../media/attachment_display';
 import {Touchable} from '../touchable';
 import {MessageContent} from './message_content';
 import {useMessageContext} from './message_context';
@@ -32,6 +32,8 @@ const useStyles = createStylesHook(({colors}) => ({
     firstIncoming: {borderTopStartRadius: SQUARE_CORNER_RADIUS},
     firstOutgoing: {borderTopEndRadius: SQUARE_CORNER_RADIUS},
     section: {gap: 4, paddingHorizontal: 12, paddingVertical: 8},
+    // A wider section would stretch the picture's frame, and so crop the picture.
+    pictureSection: {maxWidth: MAX_THUMBNAIL_WIDTH},
     aboveSection: {paddingBottom: 4},
     belowSection: {paddingTop: 0},
     attachments: {gap: 2},
@@ -64,6 +66,7 @@ export function MessageBubble({message, isFirstInGroup, isLastInGroup}: Omit<Mes
     const isSticker = message.content?.type === 'sticker' && hasAttachments;
     const content = isSticker ? null : message.content;
     const isPicture = attachments.some(hasThumbnail);
+    const sectionStyle = [styles.section, isPicture && styles.pictureSection];
     const hasHeading = isNote || (isFirstInGroup && !isIncoming && message.sender_id !== directory.currentAgentId);
     const hasTopSection = hasHeading || quote !== null;
     const hasBottomSection = segments.length > 0 || content !== null || !hasAttachments;
@@ -89,7 +92,7 @@ export function MessageBubble({message, isFirstInGroup, isLastInGroup}: Omit<Mes
         >
             {hasControls ? <View {...accessibilityProps} style={styles.summary} /> : null}
             {hasTopSection ? (
-                <View style={[styles.section, !hasAttachments && styles.aboveSection]}>
+                <View style={[sectionStyle, !hasAttachments && styles.aboveSection]}>
                     {hasHeading ? (
                         <MessageHeading authorName={getAuthor(message, directory, locale).name} isNote={isNote} />
                     ) : null}
@@ -113,8 +116,8 @@ export function MessageBubble({message, isFirstInGroup, isLastInGroup}: Omit<Mes
                 </View>
             ) : null}
             {hasBottomSection ? (
-                <View style={[styles.section, (hasAttachments ? !isPicture : hasTopSection) && styles.belowSection]}>
-                    {content ? <MessageContent content={content} /> : null}
+                <View style={[sectionStyle, (hasAttachments ? !isPicture : hasTopSection) && styles.belowSection]}>
+                    {content ? <MessageContent content={content} onLongPress={showOptions} /> : null}
                     {segments.length > 0 ? (
                         <MessageText message={message} segments={segments} />
                     ) : (

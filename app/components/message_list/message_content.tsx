@@ -12,8 +12,12 @@ import {CONTENT_TYPE_ICONS} from '../model_icons';
 import {Text} from '../text';
 import {Touchable} from '../touchable';
 import {useMessageContext} from './message_context';
+import {formatTemplateName} from './template_name';
 
 type ContentOfType<Type> = Extract<Content, {type: Type}>;
+
+/** A control takes the touch from the bubble around it, so it must handle the bubble's long press itself. */
+type CardProps = {onLongPress: () => void};
 
 const MAPS_URL = Platform.select({
     ios: 'https://maps.apple.com/?q=',
@@ -31,13 +35,13 @@ const useStyles = createStylesHook(({colors}) => ({
     phoneIcon: {width: 36, alignItems: 'center'},
 }));
 
-function LocationCard({latitude, longitude, name, address}: ContentOfType<'location'>) {
+function LocationCard({latitude, longitude, name, address, onLongPress}: ContentOfType<'location'> & CardProps) {
     const styles = useStyles();
     const {translate} = useLocale();
     const {onPressLink} = useMessageContext();
     const openMap = () => onPressLink({type: 'url', target: `${MAPS_URL}${latitude},${longitude}`});
     return (
-        <Touchable role='link' onPress={openMap} style={styles.row}>
+        <Touchable role='link' onPress={openMap} onLongPress={onLongPress} style={styles.row}>
             <View style={styles.tile}>
                 <Icon name='map-marker' size={28} color='link' />
             </View>
@@ -56,7 +60,7 @@ function LocationCard({latitude, longitude, name, address}: ContentOfType<'locat
     );
 }
 
-function ContactCard({name, phones}: ContentOfType<'contact_card'>['contacts'][number]) {
+function ContactCard({name, phones, onLongPress}: ContentOfType<'contact_card'>['contacts'][number] & CardProps) {
     const styles = useStyles();
     const {directory, onPressLink} = useMessageContext();
     const numbers = phones.map((phone) => normalizePhoneNumber(phone, directory.defaultRegion) ?? phone);
@@ -72,6 +76,7 @@ function ContactCard({name, phones}: ContentOfType<'contact_card'>['contacts'][n
                 <Touchable
                     key={index}
                     onPress={() => onPressLink({type: 'phone', target: number})}
+                    onLongPress={onLongPress}
                     style={[styles.row, styles.phone]}
                 >
                     <View style={styles.phoneIcon}>
@@ -101,16 +106,18 @@ function Caption({icon, text}: {icon: IconName; text: string}) {
 }
 
 /** What a message holds besides text and attachments. */
-export function MessageContent({content}: {content: Content}) {
+export function MessageContent({content, onLongPress}: {content: Content} & CardProps) {
     const {translate} = useLocale();
     const icon = CONTENT_TYPE_ICONS[content.type];
     switch (content.type) {
         case 'location':
-            return <LocationCard {...content} />;
+            return <LocationCard {...content} onLongPress={onLongPress} />;
         case 'contact_card':
-            return content.contacts.map((contact, index) => <ContactCard key={index} {...contact} />);
+            return content.contacts.map((contact, index) => (
+                <ContactCard key={index} {...contact} onLongPress={onLongPress} />
+            ));
         case 'template':
-            return <Caption icon={icon} text={translate('thread.template', {name: content.name})} />;
+            return <Caption icon={icon} text={translate('thread.template', {name: formatTemplateName(content)})} />;
         case 'sticker':
             return <Caption icon={icon} text={translate('contentType.sticker')} />;
         case 'unsupported':

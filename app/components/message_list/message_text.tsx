@@ -16,9 +16,10 @@ type SegmentProps = {message: ThreadMessage; segment: TextSegment; direction: Te
 
 const styles = StyleSheet.create({
     link: {textDecorationLine: 'underline'},
-    tuckedStamp: {position: 'absolute', end: 0, bottom: -1},
-    wrappingRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'flex-end'},
+    inlineStamp: {position: 'absolute', end: 0, bottom: -1},
+    wrappingRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end'},
     wrappingText: {flexShrink: 1},
+    wrappingStamp: {flexGrow: 1},
 });
 
 function Segment({message, segment, direction}: SegmentProps) {
@@ -52,20 +53,20 @@ function Segment({message, segment, direction}: SegmentProps) {
 /** The text in its own direction, with the stamp on its last line where there is room. */
 export function MessageText({message, segments}: Props) {
     const direction = getSegmentsDirection(segments);
-    const isAlongLayout = direction === useLocale().direction;
+    const hasLayoutDirection = direction === useLocale().direction;
     const stampWidth = getStampWidth(message);
     const spans = segments.map((segment, index) => (
         <Segment key={index} message={message} segment={segment} direction={direction} />
     ));
 
-    if (isAlongLayout) {
+    if (hasLayoutDirection) {
         return (
             <View>
                 <Text size={15} color='title' direction={direction}>
                     {spans}
                     <View style={{width: stampWidth, height: 1}} />
                 </Text>
-                <MessageStamp message={message} style={styles.tuckedStamp} />
+                <MessageStamp message={message} style={styles.inlineStamp} />
             </View>
         );
     }
@@ -75,7 +76,7 @@ export function MessageText({message, segments}: Props) {
             <Text size={15} color='title' direction={direction} align='end' style={styles.wrappingText}>
                 {spans}
             </Text>
-            <MessageStamp message={message} style={{minWidth: stampWidth}} />
+            <MessageStamp message={message} style={[styles.wrappingStamp, {minWidth: stampWidth}]} />
         </View>
     );
 }

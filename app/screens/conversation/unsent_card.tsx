@@ -3,8 +3,9 @@ import {View} from 'react-native';
 
 import {useCopyText} from '@actions/use_copy_text';
 import {Button} from '@components/button';
-import {ConfirmSheet} from '@components/confirm_sheet';
 import {Icon} from '@components/icon';
+import {DiscardSheet} from '@components/message_list/discard_sheet';
+import {Paragraph} from '@components/message_list/paragraph';
 import {CONTENT_TYPE_ICONS} from '@components/model_icons';
 import {Text} from '@components/text';
 import {useLocale} from '@i18n/locale_context';
@@ -53,11 +54,7 @@ export function UnsentCard({item: {source, kind, text, attachments, discardItem}
                     </Text>
                 </View>
             ))}
-            {text === '' ? null : (
-                <Text selectable size={15} color='title' direction='content'>
-                    {text}
-                </Text>
-            )}
+            {text === '' ? null : <Paragraph selectable text={text} size={15} color='title' />}
             <View style={styles.actions}>
                 <Button
                     variant='text'
@@ -68,15 +65,7 @@ export function UnsentCard({item: {source, kind, text, attachments, discardItem}
                     <Button variant='text' label={translate('common.copy')} onPress={() => copyText(text)} />
                 )}
             </View>
-            <ConfirmSheet
-                isDestructive
-                isOpen={isConfirming}
-                title={translate('conversation.discardTitle')}
-                body={translate('conversation.discardBody')}
-                confirmLabel={translate('conversation.confirmDiscard')}
-                onClose={() => setIsConfirming(false)}
-                onConfirm={discardItem}
-            />
+            <DiscardSheet isOpen={isConfirming} onClose={() => setIsConfirming(false)} onConfirm={discardItem} />
         </View>
     );
 }

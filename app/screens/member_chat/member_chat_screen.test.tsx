@@ -13,17 +13,17 @@ async function launchMemberChat(receivedBodies = []) {
     for (const body of receivedBodies) {
         await sendAsColleague(workspace, body);
     }
-    await launchSignedIn(workspace, workspace.agent);
+    const device = await launchSignedIn(workspace, workspace.agent);
     await openTab('Team');
     await pressButton(/^Huda Zayed/);
     await screen.findByTestId('composer');
-    return workspace;
+    return {workspace, device};
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 it('shows a sent message once, above the answer', async () => {
-    const workspace = await launchMemberChat();
+    const {workspace} = await launchMemberChat();
     await sendText('Lunch at one');
     await findBubble('Lunch at one', 'Sent');
 
@@ -34,6 +34,19 @@ it('shows a sent message once, above the answer', async () => {
     expect(bubbles.map(({props}) => props.accessibilityLabel.split(', ')[1])).toEqual([
         'Lunch at one',
         'See you there',
+    ]);
+});
+
+it('delivers a message that was sent offline to the member, once', async () => {
+    const {workspace, device} = await launchMemberChat();
+    device.setAirplaneMode(true);
+    await sendText(' Lunch at one\n');
+
+    device.setAirplaneMode(false);
+
+    await findBubble('Lunch at one', 'Sent');
+    expect(await getDocuments(workspace, 'memberMessages')).toMatchObject([
+        {from_id: workspace.agent.id, to_id: workspace.colleague.id, body: 'Lunch at one'},
     ]);
 });
 
@@ -57,7 +70,7 @@ it("calls the member's extension", async () => {
 });
 
 it('keeps the history of a deactivated member, and takes no more messages', async () => {
-    const workspace = await launchMemberChat(['Goodbye']);
+    const {workspace} = await launchMemberChat(['Goodbye']);
 
     await updateDocument(workspace, 'agents', workspace.colleague.id, {is_active: false});
 
@@ -67,7 +80,7 @@ it('keeps the history of a deactivated member, and takes no more messages', asyn
 });
 
 it('shows the recovery state after a crash, and returns with the draft on Retry', async () => {
-    const workspace = await launchMemberChat(['Are you free']);
+    const {workspace} = await launchMemberChat(['Are you free']);
     await findBubble('Are you free');
     await typeIntoField('Message', 'In ten minutes');
     const [message] = await getDocuments(workspace, 'memberMessages');

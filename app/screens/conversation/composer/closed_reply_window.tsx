@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {Button} from '@components/button';
 import {ComposerNotice} from '@components/composer/composer_notice';
+import {Paragraph} from '@components/message_list/paragraph';
 import {Text} from '@components/text';
 import {useShowError} from '@components/toast/toast_store';
 import type {TemplateSelection} from '@domain/callables';
@@ -53,9 +54,7 @@ export function ClosedReplyWindow({conversation, draftText, onWriteNote}: Props)
                     <Text size={12} weight='medium' color='secondaryText'>
                         {translate('composer.draftKept')}
                     </Text>
-                    <Text selectable size={14} direction='content' numberOfLines={2}>
-                        {draftText}
-                    </Text>
+                    <Paragraph selectable text={draftText} size={14} numberOfLines={2} />
                 </View>
             )}
             {hasTemplates ? (

@@ -20,7 +20,7 @@ type Cursor = {mode: MessageKind; index: number; isRequested: boolean};
 export function useComposerInput({text, mode, quotedMessageId, onChangeText}: Options) {
     const inputRef = useRef<TextInputHandle>(null);
     const [isEditing, setIsEditing] = useState(false);
-    const [lastCursor, setCursor] = useState<Cursor | null>(null);
+    const [lastCursor, setLastCursor] = useState<Cursor | null>(null);
     const cursor = lastCursor?.mode === mode ? lastCursor : null;
     const cursorIndex = Math.min(cursor?.index ?? text.length, text.length);
 
@@ -38,7 +38,7 @@ export function useComposerInput({text, mode, quotedMessageId, onChangeText}: Op
 
     function applyEdit(edit: TextEdit): void {
         onChangeText(edit.text);
-        setCursor({mode, index: edit.cursorIndex, isRequested: true});
+        setLastCursor({mode, index: edit.cursorIndex, isRequested: true});
         setIsEditing(true);
         inputRef.current?.focus();
     }
@@ -48,9 +48,10 @@ export function useComposerInput({text, mode, quotedMessageId, onChangeText}: Op
         value: text,
         // Controlling the selection during typing would make the cursor jump.
         selection: cursor?.isRequested ? {start: cursorIndex, end: cursorIndex} : undefined,
-        onSelectionChange: ({nativeEvent}) => setCursor({mode, index: nativeEvent.selection.end, isRequested: false}),
+        onSelectionChange: ({nativeEvent}) =>
+            setLastCursor({mode, index: nativeEvent.selection.end, isRequested: false}),
         onChangeText: (typedText) => {
-            setCursor((current) => (current?.isRequested ? null : current));
+            setLastCursor((current) => (current?.isRequested ? null : current));
             setIsEditing(true);
             onChangeText(typedText);
         },

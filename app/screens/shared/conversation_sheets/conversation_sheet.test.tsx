@@ -1,6 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {LOCALES} from '@i18n/locale';
+import {pressBackKey} from '@test/app/back_key';
 import {launchConversation, openMenuPage} from '@test/app/conversation_actions';
 import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {buildAgent} from '@test/factories/documents';
@@ -30,6 +32,23 @@ describe('with a screen reader', () => {
 
         await screen.findByRole('radio', {name: 'Snooze'});
         expect(screen.queryByRole('button', {name: 'Conversation actions'})).toBeNull();
+    });
+});
+
+describe("Android's back key", () => {
+    afterEach(() => {
+        Platform.OS = 'ios';
+    });
+
+    it('returns from a page to the menu', async () => {
+        await launchConversation();
+        Platform.OS = 'android';
+        await openMenuPage(/^Priority/);
+        await screen.findByRole('radio', {name: 'Urgent'});
+
+        pressBackKey();
+
+        expect(await screen.findByRole('button', {name: 'Run macro'})).toBeOnTheScreen();
     });
 });
 
@@ -117,6 +136,20 @@ describe('assigning', () => {
         expect(await screen.findByRole('radio', {name: 'Support'})).toBeOnTheScreen();
         expect(screen.getByRole('radio', {name: 'Assign to me'})).toBeChecked();
         expect(screen.queryByRole('radio', {name: /Huda|Layla|Sales/})).toBeNull();
+    });
+
+    it('lists colleagues with their availability, the most available first', async () => {
+        const {workspace} = await launchConversation({role: 'supervisor'});
+        await updateDocument(workspace, 'agents', workspace.colleague.id, {availability: 'offline'});
+        await updateDocument(workspace, 'agents', workspace.agent.id, {availability: 'busy'});
+
+        await pressButton('Assignee: You');
+
+        await waitFor(() => {
+            const [firstRow, secondRow] = screen.getAllByRole('radio', {name: /Omar|Huda/});
+            expect(firstRow).toHaveTextContent(/Omar Farouk.*Busy/);
+            expect(secondRow).toHaveTextContent(/Huda Zayed.*Offline/);
+        });
     });
 
     it('lets a supervisor find a colleague in a long list', async () => {

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useRunMacro} from '@actions/use_run_macro';
 import {Button} from '@components/button';
 import {InlineError} from '@components/inline_error';
+import {Paragraph} from '@components/message_list/paragraph';
 import {Text} from '@components/text';
 import type {Agent} from '@domain/agent';
 import type {Conversation} from '@domain/conversation';
@@ -70,9 +71,7 @@ export function MacroPage({conversation, macro, onClose}: PageProps & {macro: Ma
                         <Text color='title'>{describeAction(action)}</Text>
                         {action.type === 'send_reply' ? (
                             <View style={styles.reply}>
-                                <Text size={15} color='title' direction='content'>
-                                    {fillVariables(action.value, names)}
-                                </Text>
+                                <Paragraph text={fillVariables(action.value, names)} size={15} color='title' />
                             </View>
                         ) : null}
                     </View>

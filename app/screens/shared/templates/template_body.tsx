@@ -1,7 +1,6 @@
-import {Text, TextSpan} from '@components/text';
+import {Paragraph} from '@components/message_list/paragraph';
+import {TextSpan} from '@components/text';
 import {fillTemplate} from '@domain/template_variables';
-import {getTextDirection} from '@domain/text_direction';
-import {useLocale} from '@i18n/locale_context';
 import type {ColorName} from '@theme/themes';
 import type {FontSize} from '@theme/typography';
 
@@ -12,16 +11,8 @@ const VARIABLE_SEPARATOR = /(\{\{\d+\}\})/;
 
 /** A template's text with its variables, filled or not, highlighted. */
 export function TemplateBody({body, variables, size, color, maxLineCount}: Props) {
-    const locale = useLocale();
-    const direction = getTextDirection(body) ?? locale.direction;
     return (
-        <Text
-            size={size}
-            color={color}
-            direction={direction}
-            align={direction === locale.direction ? 'start' : 'end'}
-            numberOfLines={maxLineCount}
-        >
+        <Paragraph text={body} size={size} color={color} numberOfLines={maxLineCount}>
             {body.split(VARIABLE_SEPARATOR).map((part, index) =>
                 index % 2 === 0 ? (
                     part
@@ -31,6 +22,6 @@ export function TemplateBody({body, variables, size, color, maxLineCount}: Props
                     </TextSpan>
                 ),
             )}
-        </Text>
+        </Paragraph>
     );
 }

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {EmptyState, OfflineState} from '@components/empty_state';
 import {Icon} from '@components/icon';
+import {formatTemplateName} from '@components/message_list/template_name';
 import {Skeleton, SkeletonBlock} from '@components/skeleton';
 import {Text} from '@components/text';
 import {Touchable} from '@components/touchable';
@@ -29,11 +30,6 @@ const useStyles = createStylesHook(({colors}) => ({
     name: {flex: 1},
     language: {paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADII.tag, backgroundColor: colors.fill},
 }));
-
-/** `order_update` becomes `Order update`. */
-export function formatTemplateName({name}: Template): string {
-    return name.charAt(0).toUpperCase() + name.slice(1).replace(/_/g, ' ');
-}
 
 /** WhatsApp's code can carry a region, as in `en_US`. */
 function formatTemplateLanguage({language}: Template, {translate}: Locale): string {

@@ -1,9 +1,10 @@
+import {formatTemplateName} from '@components/message_list/template_name';
 import {Sheet} from '@components/sheet';
 import type {TemplateSelection} from '@domain/callables';
 import {useLocale} from '@i18n/locale_context';
 
 import {TemplateForm} from './template_form';
-import {formatTemplateName, TemplateList} from './template_list';
+import {TemplateList} from './template_list';
 import {useTemplateForm} from './use_template_form';
 
 type Props = {

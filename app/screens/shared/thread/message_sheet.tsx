@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import {MESSAGE_ACTIONS} from '@components/message_list/message_actions';
+import {Paragraph} from '@components/message_list/paragraph';
 import {
     getMessageActions,
     getMessageStatus,
@@ -52,9 +53,7 @@ export function MessageSheet({isOpen, message, capabilities, onAction, onClose}:
             title={translate(message.kind === 'note' ? 'thread.noteOptions' : 'thread.messageOptions')}
         >
             <View style={styles.preview}>
-                <Text size={15} color='title' direction='content' numberOfLines={3}>
-                    {formatMessagePreview(preview, locale)}
-                </Text>
+                <Paragraph text={formatMessagePreview(preview, locale)} size={15} color='title' numberOfLines={3} />
                 <Text size={12} color='secondaryText'>
                     {joinDetails(
                         [formatDateAndTime(message.created_at, locale), status && translate(`thread.${status}`)],
