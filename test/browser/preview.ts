@@ -14,6 +14,8 @@ const CHROMIUM_ARGUMENTS = [
     '--disable-gpu',
     '--disable-sync',
     '--disable-quic',
+    // After a failed stream, Firestore's browser transport probes www.google.com. `contactedHosts` still records it.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     '--no-first-run',
 ];
 
@@ -41,6 +43,7 @@ export async function openPreview(browser, {language = 'en', viewport = LARGE_PH
     page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
     page.on('pageerror', (error) => consoleErrors.push(String(error)));
     page.on('request', (request) => contactedHosts.add(new URL(request.url()).hostname));
+    page.on('websocket', (socket) => contactedHosts.add(new URL(socket.url()).hostname));
     await loadApp(page, query);
 
     const {translate} = LOCALES[language];

@@ -9,6 +9,7 @@ import {launchBrowser, openPreview, SMALL_PHONE} from './preview';
 
 const SIGN_IN_TIMEOUT_MS = 300_000;
 const MESSAGE_COUNT = 16;
+const LONG_PRESS_MS = 900;
 
 let browser;
 let preview;
@@ -86,7 +87,7 @@ it('scrolls to the end on sending', async () => {
 
 it.each([
     ['do not fit', 'Priya Nair', 14],
-    ['begin on an older page', 'Yusuf Bakr', 55],
+    ['begin on an older page', 'Rania Aboud', 55],
 ])('opens at the unread line when the unread messages %s', async (_title, customerName, unreadCount) => {
     await openThread(customerName, listNumberedMessages(unreadCount + 2), {unread_count: unreadCount});
 
@@ -101,6 +102,17 @@ it('jumps from a quote to an original on an older page', async () => {
     await preview.pressButton('Go to the quoted message');
 
     await expectInView(getBubble(original.body));
+});
+
+it('shows the options of a location, and not the map, on a long press', async () => {
+    const content = {type: 'location', latitude: 24.8, longitude: 46.6, name: 'Home', address: null};
+    await openThread('Hassan Jaber', [{body: '', content}]);
+
+    await preview.findText('Open in Maps').click({delay: LONG_PRESS_MS});
+
+    await preview.pressButton(/Quote$/);
+    await preview.findText('Replying to Hassan Jaber').waitFor();
+    expect(preview.page.context().pages()).toHaveLength(1);
 });
 
 it('keeps the last message in view on every frame while the keyboard opens', async () => {

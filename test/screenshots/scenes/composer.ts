@@ -56,7 +56,7 @@ export const SCENES = {
             const {capture, findText, page, pressButton, translate} = preview;
             await openConversation(preview, 'Noura Al-Salem');
             await findText('It arrived like this').click({delay: LONG_PRESS_MS});
-            await pressButton(new RegExp(`^\\W*${translate('thread.quote')}$`));
+            await pressButton(new RegExp(`^${translate('thread.quote')}$`));
             await capture('composer_quote');
             await pressButton(translate('media.attach'));
             await pressButton(translate('media.library'));
@@ -104,7 +104,7 @@ export const SCENES = {
             await openConversation(preview, 'Yusuf Bakr');
             await capture('composer_closed_whatsapp');
             await pressButton(translate('composer.chooseTemplate'));
-            await waitUntilLoaded(preview);
+            await preview.findText('Order update').waitFor();
             await capture('composer_templates');
             await pressButton(language === 'ar' ? 'Delivery date' : 'Order update');
             await pressButton(translate('composer.sendTemplate'));

@@ -21,6 +21,7 @@ async function runInTemporaryConversation(preview, assigneeName, fields, run) {
     const conversation = await createConversation(workspace, {assignee_agent_id: assigneeId, ...fields});
     try {
         await preview.pressButton(conversation.contact_name);
+        await preview.findText(preview.translate('thread.emptyTitle')).waitFor();
         await run(workspace, conversation);
     } finally {
         await getCollection(workspace, 'conversations').doc(conversation.id).delete();
@@ -28,8 +29,13 @@ async function runInTemporaryConversation(preview, assigneeName, fields, run) {
     }
 }
 
+async function openSeededConversation({page, pressButton}) {
+    await pressButton('Noura Al-Salem');
+    await page.getByTestId('thread.list').locator('img').first().waitFor();
+}
+
 async function capturePage({capture, pressButton, translate}, key, stateName) {
-    await pressButton(new RegExp(`^\\W*${translate(key)}(?!:)`));
+    await pressButton(new RegExp(`^${translate(key)}(?!:)`));
     await capture(stateName);
     await pressButton(translate('common.back'));
 }
@@ -38,7 +44,7 @@ export const SCENES = {
     menu: {
         async run(preview) {
             const {capture, pressButton, translate} = preview;
-            await pressButton('Noura Al-Salem');
+            await openSeededConversation(preview);
             await pressButton(translate('conversation.menu'));
             await capture('conversation_menu');
             await capturePage(preview, 'conversation.assign', 'conversation_assign');
@@ -47,8 +53,9 @@ export const SCENES = {
         },
     },
     snooze: {
-        async run({capture, findField, pressButton, pressByRole, translate}) {
-            await pressButton('Noura Al-Salem');
+        async run(preview) {
+            const {capture, findField, pressButton, pressByRole, translate} = preview;
+            await openSeededConversation(preview);
             await pressButton(translate('conversation.menu'));
             await pressByRole('radio', translate('conversation.snooze'));
             await capture('conversation_snooze');
@@ -88,6 +95,7 @@ export const SCENES = {
                 await pressByRole('radio', translate('conversation.snooze'));
                 await suspendLongTimers(preview.page);
                 await pressButton(translate('conversation.tomorrow'));
+                await preview.page.getByTestId('thread.list').waitFor();
                 await capture('conversation_snoozed_with_viewer');
                 await pressButton(translate('common.undo'));
                 await setOffline(true);
@@ -96,8 +104,9 @@ export const SCENES = {
             }),
     },
     loading: {
-        async run({capture, findText, page, pressButton, setOffline, translate}) {
-            await pressButton('Noura Al-Salem');
+        async run(preview) {
+            const {capture, findText, page, pressButton, setOffline, translate} = preview;
+            await openSeededConversation(preview);
             await pressButton(translate('conversation.menu'));
             await pressButton(translate('conversation.viewCustomer'));
             await findText(translate('status.resolved')).waitFor();
@@ -110,14 +119,15 @@ export const SCENES = {
         },
     },
     search: {
-        async run({capture, findField, logins, pressButton, translate}) {
+        async run(preview) {
+            const {capture, findField, logins, pressButton, translate} = preview;
             const workspace = await getSeededWorkspace(logins.supervisor);
             const teams = [];
             try {
                 for (const name of ['Returns desk', 'Riyadh showroom', 'Billing']) {
                     teams.push(await createDocument(workspace, 'teams', {name, member_ids: [], auto_assign: false}));
                 }
-                await pressButton('Noura Al-Salem');
+                await openSeededConversation(preview);
                 await pressButton(translate('conversation.menu'));
                 await pressButton(translate('conversation.assign'));
                 await capture('conversation_assign_long');

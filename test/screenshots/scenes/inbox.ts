@@ -44,32 +44,35 @@ export const SCENES = {
             await findRow(page).waitFor();
             await capture('inbox_mine');
             await pressByRole('radio', translate('inbox.unassigned'));
+            await findRow(page, 'Tom Becker').waitFor();
             await capture('inbox_unassigned');
             await setOffline(true);
             await capture('inbox_offline');
         },
     },
     filters: {
-        async run({capture, page, pressButton, pressByRole, translate}) {
+        async run({capture, findText, page, pressButton, pressByRole, translate}) {
+            await findRow(page).waitFor();
             await pressByRole('radio', translate('inbox.all'));
             await pressButton(translate('inbox.filter'));
             await pressByRole('checkbox', translate('status.open'));
             await pressByRole('checkbox', translate('status.snoozed'));
             await pressByRole('checkbox', translate('status.pending'));
+            await findText('Rania Aboud').waitFor();
             await capture('inbox_filter');
             await pressButton(translate('inbox.assignee'));
+            await findText('Warehouse').waitFor();
             await capture('inbox_filter_assignee');
             await pressByRole('radio', translate('inbox.anyAssignee'));
             await pressButton(translate('inbox.showConversations'));
-            await findRow(page).waitFor();
             await capture('inbox_filtered');
             await page.getByRole('button', {name: translate('inbox.filter'), exact: true}).click();
             await pressByRole('switch', translate('inbox.mentionsMe'));
             await pressButton(translate('inbox.label'));
             await pressByRole('checkbox', 'VIP');
+            await findText(translate('inbox.emptyTitle')).waitFor();
             await capture('inbox_filter_label');
-            await pressButton(translate('inbox.showConversations'));
-            await page.getByText(translate('inbox.emptyTitle')).waitFor();
+            await pressButton(translate('common.done'));
             await capture('inbox_no_match');
             await pressButton(translate('inbox.sort'));
             await capture('inbox_sort');

@@ -27,6 +27,7 @@ async function openThread(preview, files) {
     const {workspace, conversation} = await createAttachmentThread(await Promise.all(files));
     await signInAs(preview, workspace, workspace.agent);
     await preview.findText(conversation.contact_name).click();
+    await preview.page.getByTestId('thread.list').waitFor();
     return workspace;
 }
 
@@ -103,6 +104,7 @@ export const SCENES = {
             await capture('media_viewer_failed');
             await pressButton(translate('common.close'));
             await pressButton(translate('media.play'));
+            await page.getByRole('alert').getByText(translate('media.loadFailed')).waitFor();
             await capture('media_broken');
         },
     },

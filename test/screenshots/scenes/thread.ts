@@ -13,7 +13,7 @@ const LONG_PRESS_MS = 900;
 const MINUTE_MS = 60_000;
 const QUESTION = {id: 'question', body: 'It arrived like this. Can you replace it?'};
 const QUOTE = buildMessagePreview(buildMessage(QUESTION));
-const SMALL_TALK = [
+const ALTERNATING_BODIES = [
     'Is the oak table in stock?',
     'Yes, in two sizes.',
     'كم سعر المقاس الكبير؟',
@@ -28,9 +28,9 @@ function buildEvent(actor, event) {
     return {sender_type: 'system', sender_id: actor?.id ?? null, kind: 'note', body: '', event};
 }
 
-function listSmallTalk(agent, count) {
+function listAlternatingMessages(agent, count) {
     return Array.from({length: count}, (_, index) => {
-        const body = SMALL_TALK[index % SMALL_TALK.length];
+        const body = ALTERNATING_BODIES[index % ALTERNATING_BODIES.length];
         return index % 2 === 0 ? {body} : buildReply(agent, body);
     });
 }
@@ -80,6 +80,7 @@ export const SCENES = {
                 kind: 'note',
                 mentioned_agent_ids: [agent.id],
             }),
+            buildReply(colleague, 'Done.', {kind: 'note'}),
         ],
         async ({capture, findText, page}) => {
             await capture('thread_text');
@@ -136,16 +137,22 @@ export const SCENES = {
             await findText(translate('errors.upload_failed')).waitFor();
             await setOffline(true);
             await findText(QUESTION.body).click({delay: LONG_PRESS_MS});
-            await pressButton(new RegExp(`^\\W*${translate('thread.quote')}$`));
+            await pressButton(new RegExp(`^${translate('thread.quote')}$`));
             await page.getByRole('textbox').last().fill('Of course. A new one ships today.');
             await pressButton(translate('composer.send'));
             await page.getByRole('textbox').last().blur();
             await capture('thread_delivery');
+            await pressButton(translate('common.delete'));
+            await capture('thread_delete_failed');
         },
         /status of 503/,
     ),
     scrolling: defineThreadScene(
-        ({agent}) => [QUESTION, ...listSmallTalk(agent, 104), buildReply(agent, 'Of course.', {quote: QUOTE})],
+        ({agent}) => [
+            QUESTION,
+            ...listAlternatingMessages(agent, 104),
+            buildReply(agent, 'Of course.', {quote: QUOTE}),
+        ],
         async ({capture, conversation, findText, page, pressButton, translate, workspace}) => {
             await page.getByTestId('thread.list').evaluate((list) => (list.scrollTop = 400));
             await page.getByRole('button', {name: translate('thread.jumpToLatest')}).waitFor();
