@@ -32,15 +32,20 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
             TextDecoder,
             structuredClone,
         };
-        this.global.setTimeout = (...timerArguments) => {
-            const timer = setTimeout(...timerArguments);
-            // Weak, or every callback that ever ran would keep its screens in memory.
-            this.timers.push(new WeakRef(timer));
-            return timer;
-        };
+        this.global.setTimeout = (...timerArguments) => this.trackTimer(setTimeout(...timerArguments));
+        this.global.setInterval = (...timerArguments) => this.trackTimer(setInterval(...timerArguments));
     }
 
-    /** Firebase leaves request timeouts running after `deleteApp`: 45 s in WebChannel, and 60 s in Auth. */
+    trackTimer(timer) {
+        // Weak, or every callback that ever ran would keep its screens in memory.
+        this.timers.push(new WeakRef(timer));
+        return timer;
+    }
+
+    /**
+     * Firebase leaves request timeouts running after `deleteApp`: 45 s in WebChannel, and 60 s in Auth. A `waitFor`
+     * that a failed test leaves pending would poll forever once its timeout is cleared, so intervals are cleared too.
+     */
     teardown() {
         this.timers.forEach((timer) => clearTimeout(timer.deref()));
         return super.teardown();
