@@ -40,6 +40,22 @@ describe.each(['ios', 'android'])('the %s export', (platform) => {
         expect([...topLevelNames].sort()).toEqual(['app', 'domain', 'index.ts']);
     });
 
+    it('holds no Firebase product but Authentication, Firestore and Functions', async () => {
+        const {sources} = await readBundle(platform);
+
+        const productNames = new Set(
+            sources.flatMap((source) => /node_modules\/firebase\/([\w-]+)/.exec(source)?.[1] ?? []),
+        );
+        expect([...productNames].sort()).toEqual(['app', 'auth', 'firestore', 'functions']);
+    });
+
+    // With both its CommonJS and its ES module build, Authentication registers with a copy that the app does not use.
+    it('holds one copy of @firebase/app', async () => {
+        const {sources} = await readBundle(platform);
+
+        expect(sources.filter((source) => source.includes('/@firebase/app/'))).toHaveLength(1);
+    });
+
     it.each(['demo-jawab', 'jawab-dev', 'darhome'])('does not contain the development value %s', async (text) => {
         const {bytecode} = await readBundle(platform);
 
