@@ -16,7 +16,8 @@ async function isPreviewRunning() {
 }
 
 async function startPreview() {
-    const env = {...process.env, ...EXPO_ENVIRONMENT, CI: '1'};
+    // Headless mode stops Expo from downloading the debugger.
+    const env = {...process.env, ...EXPO_ENVIRONMENT, CI: '1', EXPO_UNSTABLE_HEADLESS: '1'};
     const args = [EXPO_CLI_PATH, ...EXPO_START_ARGUMENTS];
     const child = spawn(process.execPath, args, {cwd: ROOT_DIRECTORY, env, stdio: 'ignore'});
     const exit = once(child, 'exit');

@@ -5,5 +5,4 @@ export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 /** Serves the development build and the browser preview from the entry in `dev/`. */
 export const EXPO_START_ARGUMENTS = ['start', 'dev', '--dev-client', '--localhost', '--port', String(PORTS.expo)];
 
-/** Headless mode stops Expo from downloading its desktop debugger and from advertising itself on the local network. */
-export const EXPO_ENVIRONMENT = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1'};
+export const EXPO_ENVIRONMENT = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
