@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     button: {
         minHeight: 48,
         paddingHorizontal: 20,
+        paddingVertical: 6,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',

@@ -1,4 +1,4 @@
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 
 import {getHitSlop, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
@@ -24,16 +24,19 @@ const useStyles = createStylesHook(({colors}) => ({
         borderRadius: RADII.field,
         backgroundColor: colors.inverseSurface,
     },
+    toast: {minHeight: 52},
     message: {flex: 1},
 }));
 
 /** The inverted strip that serves as a banner under a header and as the body of a toast. */
-export function Notice({icon, message, action, style}: NoticeContent & {style?: StyleProp<ViewStyle>}) {
+export function Notice({icon, message, action, isToast}: NoticeContent & {isToast?: boolean}) {
     const styles = useStyles();
+    // A banner stays, and takes its height from the screen below it.
+    const scaleProps = isToast ? {} : {maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT};
     return (
-        <View style={[styles.notice, style]}>
+        <View style={[styles.notice, isToast && styles.toast]}>
             <Icon name={icon} size={18} color='inverseText' />
-            <Text role='alert' size={14} weight='medium' color='inverseText' style={styles.message}>
+            <Text role='alert' size={14} weight='medium' color='inverseText' style={styles.message} {...scaleProps}>
                 {message}
             </Text>
             {action ? (

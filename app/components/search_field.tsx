@@ -4,6 +4,7 @@ import {MAX_SEARCH_CHARACTERS} from '@domain/limits';
 import {useLocale} from '@i18n/locale_context';
 import {getHitSlop, MIN_TOUCH_TARGET, RADII} from '@theme/dimensions';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {Icon} from './icon';
 import {IconButton} from './icon_button';
@@ -44,6 +45,7 @@ export function SearchField({placeholder, value, onChangeText, autoFocus}: Searc
                 autoCorrect={false}
                 autoFocus={autoFocus}
                 enterKeyHint='search'
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                 maxLength={MAX_SEARCH_CHARACTERS}
                 placeholder={placeholder}
                 value={value}
@@ -70,7 +72,13 @@ export function SearchButton({label, onPress}: {label: string; onPress: () => vo
     return (
         <Touchable hitSlop={getHitSlop(HEIGHT)} onPress={onPress} style={styles.field}>
             <Icon name='magnify' size={20} />
-            <Text size={15} color='secondaryText' numberOfLines={1} style={styles.placeholder}>
+            <Text
+                size={15}
+                color='secondaryText'
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                style={styles.placeholder}
+            >
                 {label}
             </Text>
         </Touchable>

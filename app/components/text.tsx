@@ -4,7 +4,7 @@ import {getTextDirection, type TextDirection} from '@domain/text_direction';
 import {useLocale} from '@i18n/locale_context';
 import {useTheme} from '@theme/theme_context';
 import type {ColorName} from '@theme/themes';
-import {FONT_FAMILIES, FONT_SCALE_LIMIT, getFontStyle, type FontSize, type FontWeight} from '@theme/typography';
+import {FONT_FAMILIES, getFontScaleLimit, getFontStyle, type FontSize, type FontWeight} from '@theme/typography';
 
 type TextSpanProps = NativeTextProps & {color?: ColorName; weight?: FontWeight};
 
@@ -45,7 +45,7 @@ export function Text({
     // Android ignores writingDirection. It follows the first letter or else the layout, which would reverse a number.
     const needsMark = Platform.OS === 'android' && writingDirection !== (getTextDirection(content) ?? locale.direction);
     return (
-        <NativeText maxFontSizeMultiplier={FONT_SCALE_LIMIT} style={[textStyle, style]} {...props}>
+        <NativeText maxFontSizeMultiplier={getFontScaleLimit(size)} style={[textStyle, style]} {...props}>
             {needsMark ? (
                 <>
                     {DIRECTION_MARKS[writingDirection]}

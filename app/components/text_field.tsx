@@ -26,7 +26,7 @@ const useStyles = createStylesHook(({colors}) => ({
     focusedOutline: {borderWidth: 2, borderColor: colors.link},
     errorOutline: {borderWidth: 2, borderColor: colors.error},
     label: {position: 'absolute', top: -9, start: 11, paddingHorizontal: 4, backgroundColor: colors.surface},
-    input: {flex: 1, minWidth: 0, minHeight: 52, marginStart: 15, marginEnd: 9},
+    input: {flex: 1, minWidth: 0, minHeight: 52, marginStart: 15, marginEnd: 9, paddingVertical: 12},
 }));
 
 /** An outlined field with its label and error. It belongs on the `surface` colour. */

@@ -4,7 +4,7 @@ import {TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeT
 import {getTextDirection, type TextDirection} from '@domain/text_direction';
 import {useLocale} from '@i18n/locale_context';
 import {useTheme} from '@theme/theme_context';
-import {FONT_SCALE_LIMIT, getFontStyle, type FontSize} from '@theme/typography';
+import {getFontScaleLimit, getFontStyle, type FontSize} from '@theme/typography';
 
 export type TextInputHandle = {focus: () => void};
 
@@ -33,7 +33,7 @@ export function TextInput({ref, size = 16, direction, style, ...props}: TextInpu
         <NativeTextInput
             ref={inputRef}
             keyboardAppearance={scheme}
-            maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+            maxFontSizeMultiplier={getFontScaleLimit(size)}
             placeholderTextColor={colors.secondaryText}
             selectionColor={colors.link}
             style={[

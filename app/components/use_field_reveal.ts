@@ -4,6 +4,9 @@ import type {NativeScrollEvent, NativeSyntheticEvent, ScrollView, View} from 're
 /** Leaves room below the focused field for its error and the start of what follows. */
 const SPACE_BELOW_FIELD = 80;
 
+/** Leaves room for the field's label, and wins where both spaces do not fit. */
+const SPACE_ABOVE_FIELD = 16;
+
 /** Scrolls the focused field into the part of a scroll view that the keyboard leaves visible. */
 export function useFieldReveal() {
     const scrollViewRef = useRef<ScrollView>(null);
@@ -17,7 +20,10 @@ export function useFieldReveal() {
             return;
         }
         field?.measureLayout(contentRef.current, (_x, fieldTop, _width, fieldHeight) => {
-            const requiredOffset = fieldTop + fieldHeight + SPACE_BELOW_FIELD - viewportRef.current.height;
+            const requiredOffset = Math.min(
+                fieldTop + fieldHeight + SPACE_BELOW_FIELD - viewportRef.current.height,
+                fieldTop - SPACE_ABOVE_FIELD,
+            );
             if (requiredOffset > viewportRef.current.offset) {
                 scrollViewRef.current?.scrollTo({y: requiredOffset, animated: false});
             }

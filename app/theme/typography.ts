@@ -13,9 +13,15 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 
 /** The 200% that WCAG asks for. iOS goes up to 357%, at which one word no longer fits a line. */
 export const FONT_SCALE_LIMIT = 2;
+const MAX_SCALED_FONT_SIZE = 36;
 
 /** For text in a control whose height is fixed: bar labels, badges, chips. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+
+/** A heading grows less than body text, as the platforms' own headings do. */
+export function getFontScaleLimit(size: FontSize): number {
+    return Math.min(FONT_SCALE_LIMIT, MAX_SCALED_FONT_SIZE / size);
+}
 
 export function getFontStyle(size: FontSize, weight: FontWeight = 'regular') {
     return {

@@ -17,7 +17,6 @@ const VISIBLE_DURATION_WITH_ACTION_MS = 7000;
 
 const styles = StyleSheet.create({
     host: {position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none'},
-    toast: {minHeight: 52},
 });
 
 /** Shows the current toast above the bottom bar. */
@@ -57,7 +56,7 @@ export function ToastHost() {
         <Animated.View style={[styles.host, positionStyle]}>
             {toast ? (
                 <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)}>
-                    <Notice {...toast} action={action} style={styles.toast} />
+                    <Notice {...toast} action={action} isToast />
                 </Animated.View>
             ) : null}
         </Animated.View>

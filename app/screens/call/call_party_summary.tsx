@@ -5,12 +5,14 @@ import {Avatar} from '@components/avatar';
 import {Text} from '@components/text';
 import {useLocale} from '@i18n/locale_context';
 import {createStylesHook} from '@theme/theme_context';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {CallStatus} from './call_status';
 import {useCallIdentity} from './use_call_identity';
 
 const AVATAR_SIZE = 104;
 const RING_WIDTH = 10;
+const LINE_PROPS = {align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT} as const;
 
 const useStyles = createStylesHook(({colors}) => ({
     content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24, paddingBottom: 24},
@@ -46,13 +48,13 @@ export function CallPartySummary({call}: {call: Call}) {
                 {title}
             </Text>
             {subtitle ? (
-                <Text color='secondaryText' align='center'>
+                <Text color='secondaryText' {...LINE_PROPS}>
                     {subtitle}
                 </Text>
             ) : null}
-            <CallStatus call={call} size={17} weight='medium' align='center' style={styles.status} />
+            <CallStatus call={call} size={17} weight='medium' style={styles.status} {...LINE_PROPS} />
             {call.end?.reason === 'microphone_denied' ? (
-                <Text size={15} color='secondaryText' align='center' style={styles.help}>
+                <Text size={15} color='secondaryText' style={styles.help} {...LINE_PROPS}>
                     {translate('calls.microphoneHelp')}
                 </Text>
             ) : null}

@@ -9,8 +9,12 @@ import {formatClockTime, formatDuration} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 import type {CallParty} from '@queries/call_parties';
 import {formatCallNumber} from '@screens/shared/phone/format_call_number';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 type Props = {callLog: CallLog; party: CallParty | undefined; onRedial: (number: string) => void};
+
+// The limit keeps a whole phone number on one line of a small phone.
+const LINE_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT};
 
 const DIRECTION_ICONS = {in: 'phone-incoming-outline', out: 'phone-outgoing-outline'} as const;
 
@@ -34,9 +38,13 @@ export const CallLogRow = memo(function CallLogRow({callLog, party, onRedial}: P
                         isError={isMissed}
                     />
                 }
-                title={title}
+                title={
+                    <Text weight='medium' color='title' direction='content' {...LINE_PROPS}>
+                        {title}
+                    </Text>
+                }
                 subtitle={
-                    <Text size={14} color={isMissed ? 'error' : 'secondaryText'} numberOfLines={2}>
+                    <Text size={14} color={isMissed ? 'error' : 'secondaryText'} {...LINE_PROPS} numberOfLines={2}>
                         {details}
                     </Text>
                 }
