@@ -1,3 +1,4 @@
+import {useKeepAwake} from 'expo-keep-awake';
 import {StyleSheet, View} from 'react-native';
 
 import {MAX_VOICE_NOTE_SECONDS} from '@domain/limits';
@@ -50,6 +51,8 @@ export function RecordingOverlay({mode, levels, durationSeconds, onSend, onDisca
     const isCancelling = mode === 'cancelling';
     const limitNotice = durationSeconds >= MAX_VOICE_NOTE_SECONDS ? translate('media.recordingFull') : null;
     useAnnouncement(limitNotice);
+    // The screen's automatic lock would interrupt a hands-free recording.
+    useKeepAwake(undefined, {suppressDeactivateWarnings: true});
     const buttonProps = {size: 52, iconSize: 24, color: 'onPrimary'} as const;
     return (
         <View

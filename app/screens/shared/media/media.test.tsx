@@ -1,9 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {Keyboard, Linking} from 'react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {getMediaUrl, setMediaBehavior} from '@dev/stand_in/client';
 import {MAX_ATTACHMENT_BYTES} from '@domain/limits';
+import {pressBackKey} from '@test/app/back_key';
 import {waitForDeliveries} from '@test/app/composer_actions';
 import {launchConversation} from '@test/app/conversation_actions';
 import {pressButton, pressByRole} from '@test/app/user_actions';
@@ -147,6 +148,25 @@ describe('recording', () => {
         expect(await waitForDeliveries(workspace, 1)).toMatchObject([{attachment: {type: 'audio'}}]);
     });
 
+    it('closes the keyboard for a hands-free recording', async () => {
+        await launchWithFiles();
+        const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+        fireEvent(screen.getByRole('button', {name: 'Record a voice note'}), 'accessibilityTap');
+
+        await screen.findByRole('button', {name: 'Send voice note'});
+        expect(dismissKeyboard).toHaveBeenCalled();
+    });
+
+    it("discards the voice note on Android's back key", async () => {
+        const {media} = await launchWithFiles();
+        await holdRecordButton(media);
+
+        pressBackKey();
+
+        await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
+    });
+
     it('discards the voice note when a call comes in', async () => {
         const {workspace, media, phoneLine} = await launchWithFiles();
         await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});
@@ -207,6 +227,17 @@ describe('a received attachment', () => {
         await pressButton('Photo');
 
         expect(await screen.findByRole('heading', {name: 'lamp.jpg'})).toBeOnTheScreen();
+    });
+
+    it("returns from the viewer to the thread on Android's back key", async () => {
+        await launchWithFiles([{metadata: {file_name: 'lamp.jpg'}}]);
+        await pressButton('Photo');
+        await screen.findByRole('heading', {name: 'lamp.jpg'});
+
+        pressBackKey();
+
+        expect(await screen.findByRole('button', {name: 'Photo'})).toBeOnTheScreen();
+        expect(screen.queryByRole('heading', {name: 'lamp.jpg'})).toBeNull();
     });
 
     it('loads again on Retry after it has failed in the viewer', async () => {
