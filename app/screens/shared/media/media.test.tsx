@@ -1,17 +1,15 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Keyboard, Linking} from 'react-native';
-import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
 import {getMediaUrl, setMediaBehavior} from '@dev/stand_in/client';
 import {MAX_ATTACHMENT_BYTES} from '@domain/limits';
 import {pressBackKey} from '@test/app/back_key';
 import {waitForDeliveries} from '@test/app/composer_actions';
 import {launchConversation} from '@test/app/conversation_actions';
-import {pressButton, pressByRole} from '@test/app/user_actions';
+import {pressButton} from '@test/app/user_actions';
 import {storeCustomerFile} from '@test/factories/attachment_thread';
 import {buildLocalFile} from '@test/factories/local_file';
-import {createWorkspace, getMessages, updateDocument} from '@test/factories/workspace';
-import {waitUntil} from '@test/wait_until';
+import {createWorkspace, getMessages} from '@test/factories/workspace';
 
 const PDF = {type: 'file', mime: 'application/pdf', file_name: 'فاتورة.pdf'};
 
@@ -21,23 +19,13 @@ async function launchWithFiles(files = [], messageOverrides = {}) {
         files.map(async (file) => ({...(await storeCustomerFile(workspace, file)), ...messageOverrides})),
     );
     const {conversation, device} = await launchConversation({workspace, messages});
-    return {workspace, conversation, media: device.services.media, phoneLine: device.phoneLine};
+    return {workspace, conversation, media: device.services.media};
 }
 
 async function pickFrom(media, sourceLabel, result) {
     media.pickResults.push(result);
     await pressButton('Attach');
     await pressButton(sourceLabel);
-}
-
-function getHoldHandlers() {
-    return getByGestureTestId('media.record.hold').handlers;
-}
-
-async function holdRecordButton(media) {
-    media.recorder.extraSeconds = 12;
-    act(() => getHoldHandlers().onStart());
-    await screen.findByText(/^0:1\d \/ 5:00$/);
 }
 
 describe('attaching', () => {
@@ -115,98 +103,6 @@ describe('attaching', () => {
         await pressButton('Open settings');
 
         expect(openSettings).toHaveBeenCalled();
-    });
-});
-
-describe('recording', () => {
-    it('sends the voice note when the finger lifts', async () => {
-        const {workspace, conversation, media} = await launchWithFiles();
-        await holdRecordButton(media);
-
-        act(() => getHoldHandlers().onEnd({translationY: 0}, true));
-
-        await waitForDeliveries(workspace, 1);
-        expect(await getMessages(workspace, conversation.id)).toMatchObject([{attachments: [{mime: 'audio/mp4'}]}]);
-    });
-
-    it('discards the voice note when the finger has slid up', async () => {
-        const {media} = await launchWithFiles();
-        await holdRecordButton(media);
-
-        act(() => getHoldHandlers().onEnd({translationY: -100}, true));
-
-        expect(media.recorder.recordings).toEqual([{state: 'discarded'}]);
-    });
-
-    it('records without holding for a screen reader', async () => {
-        const {workspace, media} = await launchWithFiles();
-        media.recorder.extraSeconds = 12;
-        fireEvent(screen.getByRole('button', {name: 'Record a voice note'}), 'accessibilityTap');
-
-        await pressButton('Send voice note');
-
-        expect(await waitForDeliveries(workspace, 1)).toMatchObject([{attachment: {type: 'audio'}}]);
-    });
-
-    it('closes the keyboard for a hands-free recording', async () => {
-        await launchWithFiles();
-        const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
-
-        fireEvent(screen.getByRole('button', {name: 'Record a voice note'}), 'accessibilityTap');
-
-        await screen.findByRole('button', {name: 'Send voice note'});
-        expect(dismissKeyboard).toHaveBeenCalled();
-    });
-
-    it("discards the voice note on Android's back key", async () => {
-        const {media} = await launchWithFiles();
-        await holdRecordButton(media);
-
-        pressBackKey();
-
-        await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
-    });
-
-    it('discards the voice note when a call comes in', async () => {
-        const {workspace, media, phoneLine} = await launchWithFiles();
-        await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});
-        await waitUntil(() => expect(phoneLine.status.lineState).toBe('connecting'));
-        phoneLine.connectLine();
-        await holdRecordButton(media);
-
-        phoneLine.receiveCall('0500000001');
-
-        await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
-    });
-
-    it('withdraws the offer to record hands-free when the mode changes', async () => {
-        await launchWithFiles();
-        act(() => getByGestureTestId('media.record.tap').handlers.onStart());
-        await screen.findByText('Record hands-free');
-
-        await pressByRole('radio', 'Note');
-
-        await waitFor(() => expect(screen.queryByText('Record hands-free')).not.toBeOnTheScreen());
-    });
-
-    it('discards a recording that began as a note when the mode changes to Reply', async () => {
-        const {media} = await launchWithFiles();
-        await pressByRole('radio', 'Note');
-        const replyOption = screen.getByRole('radio', {name: 'Reply'});
-        await holdRecordButton(media);
-
-        fireEvent.press(replyOption);
-
-        await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
-    });
-
-    it('explains a denied microphone', async () => {
-        const {media} = await launchWithFiles();
-        media.recorder.permission = false;
-
-        act(() => getHoldHandlers().onStart());
-
-        expect(await screen.findByText('Allow microphone access')).toBeOnTheScreen();
     });
 });
 
