@@ -1,5 +1,5 @@
 import {act} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 
 const backKeyHandlers = new Set();
 
@@ -8,6 +8,14 @@ jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, hand
     backKeyHandlers.add(handler);
     return {remove: () => backKeyHandlers.delete(handler)};
 });
+
+let replacedPlatformName;
+afterEach(() => replacedPlatformName?.restore());
+
+/** Lasts until the test ends. `useBackKey` adds no handler on iOS, where the key would reach only the navigator. */
+export function setPlatformToAndroid() {
+    replacedPlatformName = jest.replaceProperty(Platform, 'OS', 'android');
+}
 
 /** Presses Android's back key: calls the handlers, latest first, until one has handled it. */
 export function pressBackKey() {

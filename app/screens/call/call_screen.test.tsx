@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {AccessibilityInfo, Linking, Platform} from 'react-native';
+import {AccessibilityInfo, Linking} from 'react-native';
 
-import {pressBackKey} from '@test/app/back_key';
+import {pressBackKey, setPlatformToAndroid} from '@test/app/back_key';
 import {CUSTOMER_NUMBER, dialNumber, launchConnected, pressKeys, waitForCallLogs} from '@test/app/phone_actions';
 import {openTab, pressButton, pressByRole} from '@test/app/user_actions';
 import {waitUntil} from '@test/wait_until';
@@ -125,11 +125,7 @@ describe('a connected call', () => {
 });
 
 describe("Android's back key", () => {
-    let platformName;
-    beforeEach(() => {
-        platformName = jest.replaceProperty(Platform, 'OS', 'android');
-    });
-    afterEach(() => platformName.restore());
+    beforeEach(setPlatformToAndroid);
 
     it('minimizes a call', async () => {
         await startConnectedCall();

@@ -1,8 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
 
 import {LOCALES} from '@i18n/locale';
-import {pressBackKey} from '@test/app/back_key';
+import {pressBackKey, setPlatformToAndroid} from '@test/app/back_key';
 import {launchConversation, openMenuPage} from '@test/app/conversation_actions';
 import {pressButton, pressByRole, typeIntoField} from '@test/app/user_actions';
 import {buildAgent} from '@test/factories/documents';
@@ -36,13 +35,9 @@ describe('with a screen reader', () => {
 });
 
 describe("Android's back key", () => {
-    afterEach(() => {
-        Platform.OS = 'ios';
-    });
-
     it('returns from a page to the menu', async () => {
         await launchConversation();
-        Platform.OS = 'android';
+        setPlatformToAndroid();
         await openMenuPage(/^Priority/);
         await screen.findByRole('radio', {name: 'Urgent'});
 

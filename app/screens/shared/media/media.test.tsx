@@ -3,7 +3,7 @@ import {Linking} from 'react-native';
 
 import {getMediaUrl, setMediaBehavior} from '@dev/stand_in/client';
 import {MAX_ATTACHMENT_BYTES} from '@domain/limits';
-import {pressBackKey} from '@test/app/back_key';
+import {pressBackKey, setPlatformToAndroid} from '@test/app/back_key';
 import {waitForDeliveries} from '@test/app/composer_actions';
 import {launchConversation} from '@test/app/conversation_actions';
 import {pressButton} from '@test/app/user_actions';
@@ -53,9 +53,11 @@ describe('attaching', () => {
 
         await pickFrom(media, 'Files', {outcome: 'picked', files});
 
-        expect(await screen.findByText(/^This file is over the 25 MB limit/)).toBeOnTheScreen();
-        expect(screen.getByText(/^This file is empty/)).toBeOnTheScreen();
-        expect(screen.getByText(/^This channel doesn't accept this type of file/)).toBeOnTheScreen();
+        expect(await screen.findByText('This file is over the 25 MB limit. Choose a smaller one.')).toBeOnTheScreen();
+        expect(screen.getByText('This file is empty. Choose another.')).toBeOnTheScreen();
+        expect(
+            screen.getByText("This channel doesn't accept this type of file. Try another format."),
+        ).toBeOnTheScreen();
         expect(screen.getAllByLabelText(/^Remove /, {includeHiddenElements: true})).toHaveLength(1);
     });
 
@@ -127,12 +129,14 @@ describe('a received attachment', () => {
 
     it("returns from the viewer to the thread on Android's back key", async () => {
         await launchWithFiles([{metadata: {file_name: 'lamp.jpg'}}]);
+        setPlatformToAndroid();
         await pressButton('Photo');
         await screen.findByRole('heading', {name: 'lamp.jpg'});
 
         pressBackKey();
 
         expect(await screen.findByRole('button', {name: 'Photo'})).toBeOnTheScreen();
+        expect(screen.getByTestId('thread.list')).toBeOnTheScreen();
         expect(screen.queryByRole('heading', {name: 'lamp.jpg'})).toBeNull();
     });
 

@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Keyboard} from 'react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
-import {pressBackKey} from '@test/app/back_key';
+import {pressBackKey, setPlatformToAndroid} from '@test/app/back_key';
 import {waitForDeliveries} from '@test/app/composer_actions';
 import {launchConversation} from '@test/app/conversation_actions';
 import {pressButton, pressByRole} from '@test/app/user_actions';
@@ -64,13 +64,15 @@ describe('recording', () => {
         expect(dismissKeyboard).toHaveBeenCalled();
     });
 
-    it("discards the voice note on Android's back key", async () => {
+    it("discards the voice note on Android's back key, and keeps the conversation open", async () => {
         const {media} = await launchComposer();
+        setPlatformToAndroid();
         await holdRecordButton(media);
 
         pressBackKey();
 
         await waitFor(() => expect(media.recorder.recordings).toEqual([{state: 'discarded'}]));
+        expect(screen.getByTestId('composer')).toBeOnTheScreen();
     });
 
     it('discards the voice note when a call comes in', async () => {
