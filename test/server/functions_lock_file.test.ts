@@ -3,7 +3,8 @@ import {cpSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import {ROOT_DIRECTORY} from '@dev/backend/paths';
+
 const copyDirectory = mkdtempSync(path.join(tmpdir(), 'jawab-lock-'));
 
 afterAll(() => rmSync(copyDirectory, {recursive: true}));

@@ -1,4 +1,4 @@
-import type {QueryClient} from '@tanstack/react-query';
+import {skipToken, type QueryClient} from '@tanstack/react-query';
 import type {FirestoreError} from 'firebase/firestore';
 
 import {getRetryDelayMs} from '@utils/retry_delay';
@@ -32,6 +32,11 @@ const OFFLINE_DELAY_MS = 4000;
 const STORE_DELAY_MS = 500;
 
 export const INITIAL_LIVE_STATE = {data: undefined, status: 'connecting'} as const;
+
+/** For observing a listener's entry. Only the listener writes it, and it keeps the identity of unchanged rows itself. */
+export function buildObserverOptions(queryKey: CacheKey) {
+    return {queryKey, queryFn: skipToken, structuralSharing: false} as const;
+}
 
 export type LiveSubscription = {stop: () => void; restart: () => void};
 

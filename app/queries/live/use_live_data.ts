@@ -1,11 +1,11 @@
-import {QueryObserver, skipToken, useQueryClient} from '@tanstack/react-query';
+import {QueryObserver, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useMemo, useSyncExternalStore} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 
 import {useIsOnline} from '@services/services_context';
 
 import {getSourceId, useLiveRegistry} from './live_registry';
-import {INITIAL_LIVE_STATE, type LiveSource, type LiveState} from './live_subscription';
+import {buildObserverOptions, INITIAL_LIVE_STATE, type LiveSource, type LiveState} from './live_subscription';
 import type {CacheKey} from './stored_cache';
 
 export type LiveData<Data> = LiveState<Data> & {
@@ -25,7 +25,7 @@ function useCachedState<Data>(key: CacheKey): LiveState<Data> {
     const queryClient = useQueryClient();
     const queryKey = useShallow((currentKey: CacheKey) => currentKey)(key);
     const {subscribe, getState} = useMemo(() => {
-        const options = {queryKey, queryFn: skipToken, structuralSharing: false} as const;
+        const options = buildObserverOptions(queryKey);
         const observer = new QueryObserver<LiveState<Data>>(queryClient, options);
         return {
             subscribe: (onChange: () => void) => {

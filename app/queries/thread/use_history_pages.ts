@@ -1,14 +1,8 @@
-import {
-    notifyManager,
-    QueriesObserver,
-    skipToken,
-    useQueryClient,
-    type QueryObserverResult,
-} from '@tanstack/react-query';
+import {notifyManager, QueriesObserver, useQueryClient, type QueryObserverResult} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore} from 'react';
 
 import {useLiveRegistry} from '../live/live_registry';
-import type {LiveState} from '../live/live_subscription';
+import {buildObserverOptions, type LiveState} from '../live/live_subscription';
 import type {Sequenced} from './thread_pages';
 import {getPageKey, getPageSource, type ThreadSource} from './thread_sources';
 
@@ -16,9 +10,7 @@ import {getPageKey, getPageSource, type ThreadSource} from './thread_sources';
 function useCachedPages<Item>(source: ThreadSource<Item>, pageIndexes: number[]): (Item[] | undefined)[] {
     const queryClient = useQueryClient();
     const {subscribe, getResults} = useMemo(() => {
-        const queries = pageIndexes.map(
-            (index) => ({queryKey: getPageKey(source, index), queryFn: skipToken, structuralSharing: false}) as const,
-        );
+        const queries = pageIndexes.map((index) => buildObserverOptions(getPageKey(source, index)));
         const observer = new QueriesObserver(queryClient, queries);
         return {
             subscribe: (onChange: () => void) => {
