@@ -4,7 +4,7 @@ import type {NativeScrollEvent, NativeSyntheticEvent, ScrollView, View} from 're
 /** Leaves room below the focused field for its error and the start of what follows. */
 const SPACE_BELOW_FIELD = 80;
 
-/** Leaves room for the field's label, and wins where both spaces do not fit. */
+/** Leaves room for the field's label, and takes precedence over `SPACE_BELOW_FIELD`. */
 const SPACE_ABOVE_FIELD = 16;
 
 /** Scrolls the focused field into the part of a scroll view that the keyboard leaves visible. */

@@ -18,7 +18,7 @@ import {emulateFontScale} from './font_scale';
 import {loadScenes} from './load_scenes';
 import {renderScene} from './render_scene';
 
-/** A worker seeds its own workspaces, which a few scenes do not repay. */
+/** Each worker seeds its own workspaces, which takes longer than rendering a few scenes. */
 const MIN_SCENES_PER_WORKER = 10;
 
 /** React's development build records every render for the debugger where these exist, which is a third of its time. */

@@ -129,7 +129,7 @@ describe('an in-app alert', () => {
         expect(await detectAlertBeforeNext(workspace, /^New message, /)).toBe(false);
     });
 
-    it('goes away when its thread is opened from the Inbox', async () => {
+    it('is dismissed when its thread is opened from the Inbox', async () => {
         const {workspace, conversation} = await launchAsOmar();
         await createAlert(workspace, conversation, {kind: 'assigned', created_at: Date.now()});
         await screen.findByRole('button', ASSIGNMENT_ALERT);
