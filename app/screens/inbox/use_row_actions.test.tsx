@@ -72,7 +72,7 @@ describe('a swipe', () => {
         await swipeRow(inbox.conversation, -100);
 
         await pressButton('Snooze');
-        await pressButton(/^Tomorrow/);
+        await pressButton('Tomorrow morning');
 
         await expectServerFields(inbox, {status: 'snoozed'});
     });
