@@ -4,9 +4,8 @@ import {DomainError} from './errors';
 import {MAX_LABELS_PER_DOCUMENT} from './limits';
 import type {ConversationEvent} from './message';
 import {canAssignToAgent, canAssignToTeam, canChangeAssignee} from './permissions';
+import {roundUpToMinute} from './round_up_to_minute';
 import type {Label, Team} from './workspace';
-
-const MINUTE_MS = 60_000;
 
 /** What a menu, a swipe, Undo or a macro asks for. The `value` of `snooze` is the wake time. */
 export type ConversationChange =
@@ -54,7 +53,7 @@ function snoozeConversation(conversation: Conversation, wakeTime: number, now: n
         throw new DomainError('invalid_snooze_time', `snoozed_until (${wakeTime}) must be later than now (${now})`);
     }
     // The schedule runs once a minute, so only a whole minute wakes on time.
-    return setStatus(conversation, 'snoozed', Math.ceil(wakeTime / MINUTE_MS) * MINUTE_MS);
+    return setStatus(conversation, 'snoozed', roundUpToMinute(wakeTime));
 }
 
 function setPriority(conversation: Conversation, priority: Priority): ChangeEffect {

@@ -1,11 +1,11 @@
 import {addHours} from 'date-fns/addHours';
 import {startOfHour} from 'date-fns/startOfHour';
-import {startOfMinute} from 'date-fns/startOfMinute';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@components/button';
 import {InlineError} from '@components/inline_error';
+import {roundUpToMinute} from '@domain/round_up_to_minute';
 import {formatWakeTime} from '@i18n/format_time';
 import {useLocale} from '@i18n/locale_context';
 import {useServices} from '@services/services_context';
@@ -35,7 +35,7 @@ export function CustomSnoozePage({conversation, onClose}: PageProps) {
                 time={wakeTime}
                 minimumTime={now}
                 weekStartDay={useWorkspace().week_start_day}
-                onChange={(time) => setWakeTime(startOfMinute(time).getTime())}
+                onChange={(time) => setWakeTime(roundUpToMinute(time))}
             />
             <View style={styles.footer}>
                 {isInPast ? <InlineError message={locale.translate('errors.invalid_snooze_time')} /> : null}

@@ -1,3 +1,4 @@
+/** @jest-environment ./test/setup/daylight_saving_environment.js */
 import {getPresetWakeTime} from './snooze_presets';
 
 const SUNDAY = 0;
@@ -6,6 +7,7 @@ const MONDAY = 1;
 describe('getPresetWakeTime', () => {
     it.each([
         ['inOneHour', 'Asia/Riyadh', SUNDAY, '2027-01-10T09:24:10+03:00', '2027-01-10T10:25+03:00'],
+        ['inOneHour', 'Africa/Cairo', SUNDAY, '2027-10-28T23:10:10+03:00', '2027-10-28T23:11+02:00'],
         ['tomorrow', 'Asia/Riyadh', SUNDAY, '2027-01-10T01:00+03:00', '2027-01-11T09:00+03:00'],
         ['tomorrow', 'America/New_York', SUNDAY, '2027-01-10T23:30-05:00', '2027-01-11T09:00-05:00'],
         ['tomorrow', 'Europe/London', SUNDAY, '2027-03-27T12:00Z', '2027-03-28T09:00+01:00'],

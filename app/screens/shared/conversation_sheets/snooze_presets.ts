@@ -4,8 +4,8 @@ import {addDays} from 'date-fns/addDays';
 import {addHours} from 'date-fns/addHours';
 import {format} from 'date-fns/format';
 import {nextDay} from 'date-fns/nextDay';
-import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
 
+import {roundUpToMinute} from '@domain/round_up_to_minute';
 import type {Workspace} from '@domain/workspace';
 
 export const SNOOZE_PRESETS = ['inOneHour', 'tomorrow', 'nextWeek'] as const;
@@ -22,7 +22,7 @@ export function getDeviceTimeZone(): string {
 /** A whole minute, as the server stores it. */
 export function getPresetWakeTime(preset: SnoozePreset, now: number, {timeZone, weekStartDay}: Calendar): number {
     if (preset === 'inOneHour') {
-        return roundToNearestMinutes(addHours(now, 1), {roundingMethod: 'ceil'}).getTime();
+        return roundUpToMinute(addHours(now, 1).getTime());
     }
     const today = toZonedTime(now, timeZone);
     const wakeDay = preset === 'tomorrow' ? addDays(today, 1) : nextDay(today, weekStartDay);
