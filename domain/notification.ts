@@ -18,6 +18,9 @@ export type PushRegistration = {
     token: string;
 };
 
+/** `kept_agent_ids` names the agents who are still signed in on the device of `token`. */
+export type DeletePushRegistrationsRequest = {workspace_id: string; token: string; kept_agent_ids: string[]};
+
 export const ALERT_KINDS = [
     'assigned',
     'snooze_ended',

@@ -25,7 +25,7 @@ export const documentIdSchema = string()
 
 const envelopeSchema = object({workspace_id: documentIdSchema}).required();
 
-function validateRequest<Request>(schema: Schema<Request>, data: unknown): Request {
+export function validateRequest<Request>(schema: Schema<Request>, data: unknown): Request {
     try {
         return schema.validateSync(data, {strict: true});
     } catch (error) {

@@ -22,6 +22,7 @@ import {handleMessageCreated} from './messages/handle_message_created';
 import {retryMessage} from './messages/retry_message';
 import {sendMessage} from './messages/send_message';
 import {getLineCredentials} from './phone_line/get_line_credentials';
+import {deletePushRegistrations} from './push/delete_push_registrations';
 import {notifyMemberMessage} from './push/notify_member_message';
 import {runMinuteTasks} from './schedule/run_minute_tasks';
 import {searchContacts} from './search/search_contacts';
@@ -58,20 +59,20 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
     server_busy: 'aborted',
 };
 
-function convertToHttpsError({code, message, params}: DomainError): HttpsError {
-    return new HttpsError(HTTPS_ERROR_CODES[code] ?? 'failed-precondition', message, {code, params});
+function throwHttpsError(error: unknown): never {
+    if (!(error instanceof DomainError)) {
+        throw error;
+    }
+    const {code, message, params} = error;
+    throw new HttpsError(HTTPS_ERROR_CODES[code] ?? 'failed-precondition', message, {code, params});
 }
 
 /** `getServices` is first called by a request, because settings cannot be read while functions are being deployed. */
 export function createFunctions(getServices: () => ServerServices) {
     function exposeCallable<Name extends CallableName>(callable: Callable<Name>) {
-        return onCall<unknown>(async ({auth, data}) => {
-            try {
-                return await invokeCallable(getServices(), callable, auth?.uid, data);
-            } catch (error) {
-                throw error instanceof DomainError ? convertToHttpsError(error) : error;
-            }
-        });
+        return onCall<unknown>(({auth, data}) =>
+            invokeCallable(getServices(), callable, auth?.uid, data).catch(throwHttpsError),
+        );
     }
 
     const callables = {
@@ -94,6 +95,9 @@ export function createFunctions(getServices: () => ServerServices) {
 
     return {
         ...callables,
+        deletePushRegistrations: onCall<unknown>(({data}) =>
+            deletePushRegistrations(getServices(), data).catch(throwHttpsError),
+        ),
         onMessageCreated: onDocumentCreated(MESSAGE_TRIGGER_OPTIONS, async ({data, params: {workspaceId}}) => {
             if (data) {
                 await handleMessageCreated({...getServices(), workspaceId}, getTypedData(data));

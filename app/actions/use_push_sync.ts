@@ -18,13 +18,13 @@ export function usePushSync(): void {
     const {push} = useServices();
     const {cancelSyncs} = usePushRegistrar();
     const syncRegistrations = useSyncPushRegistrations();
-    const appNames = useStore(useSessionManager().store, ({accounts}) =>
-        accounts.map((account) => account.app_name).join(),
+    const accountsKey = useStore(useSessionManager().store, ({accounts}) =>
+        accounts.map((account) => `${account.app_name}:${account.is_expired}`).join(),
     );
     const isOnline = useIsOnline();
     const isAppActive = useIsAppActive();
 
-    useEffect(() => syncRegistrations(), [syncRegistrations, appNames, isOnline, isAppActive]);
+    useEffect(() => syncRegistrations(), [syncRegistrations, accountsKey, isOnline, isAppActive]);
     useEffect(() => push.onTokenChange(syncRegistrations), [push, syncRegistrations]);
     useEffect(() => cancelSyncs, [cancelSyncs]);
 }

@@ -36,7 +36,7 @@ export async function loadSessionManager(
         return store.getState().accounts.find((account) => account.id === accountId);
     }
 
-    function getConnection({app_name: appName, config}: SavedAccount): FirebaseConnection {
+    function getConnection({app_name: appName, config}: Pick<SavedAccount, 'app_name' | 'config'>): FirebaseConnection {
         const connection = connectionsByAppName.get(appName) ?? services.connectFirebase(appName, config);
         connectionsByAppName.set(appName, connection);
         return connection;

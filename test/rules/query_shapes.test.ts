@@ -11,6 +11,7 @@ const SERVER_QUERY_SHAPES = [
     {collection: 'contacts', equalityFields: ['phone']},
     {collection: 'notificationPrefs', equalityFields: ['unassigned']},
     {collection: 'pushRegistrations', equalityFields: ['agent_id']},
+    {collection: 'pushRegistrations', equalityFields: ['token']},
     {collection: 'conversations', equalityFields: ['contact_id']},
     {collection: 'conversations', equalityFields: ['assignee_agent_id', 'status']},
     {collection: 'conversations', equalityFields: ['channel_id', 'contact_id']},

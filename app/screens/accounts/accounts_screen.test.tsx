@@ -133,7 +133,7 @@ describe('Accounts', () => {
         expect(await findActiveAccount()).toHaveTextContent(/Omar Farouk/);
     });
 
-    it('removes an expired account, and replaces the token that still received its pushes', async () => {
+    it("removes an expired account, and replaces the device's token", async () => {
         const {workspace, device} = await launchWithExpiredAccount();
         const oldToken = device.push.getToken();
 
