@@ -63,6 +63,9 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, footer, has
     const modalRef = useRef<BottomSheetModal>(null);
     // The modal cannot be presented again after dismiss() has been called on it while already dismissed.
     const isPresentedRef = useRef(false);
+    // The modal ignores present() during the animation of dismiss(), so it is presented again once that has ended.
+    const isDismissingRef = useRef(false);
+    const [presentRetryCount, setPresentRetryCount] = useState(0);
 
     useEffect(() => {
         if (isOpen) {
@@ -72,14 +75,20 @@ export function Sheet({isOpen, onClose, title, onBack, headerAction, footer, has
             toastStore.setState({toast: null});
             modalRef.current?.present();
         } else if (isPresentedRef.current) {
+            isDismissingRef.current = true;
             modalRef.current?.dismiss();
         }
         isPresentedRef.current = isOpen;
-    }, [isOpen, toastStore]);
+    }, [isOpen, presentRetryCount, toastStore]);
 
     const handleDismiss = () => {
-        if (isPresentedRef.current) {
-            isPresentedRef.current = false;
+        const wasDismissing = isDismissingRef.current;
+        const wasPresented = isPresentedRef.current;
+        isDismissingRef.current = false;
+        isPresentedRef.current = false;
+        if (wasPresented && wasDismissing) {
+            setPresentRetryCount((count) => count + 1);
+        } else if (wasPresented) {
             onClose();
         }
     };
