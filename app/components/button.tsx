@@ -3,6 +3,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {MIN_TOUCH_TARGET, RADII} from '@theme/dimensions';
 import {useTheme} from '@theme/theme_context';
 import type {ColorName} from '@theme/themes';
+import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 
 import {Icon, type IconName} from './icon';
 import {Text} from './text';
@@ -15,6 +16,8 @@ type Props = {
     icon?: IconName;
     isDisabled?: boolean;
     isBusy?: boolean;
+    /** Limits the label's font scale to that of a header's title. */
+    isCompact?: boolean;
 };
 
 const VARIANTS = {
@@ -39,7 +42,7 @@ const styles = StyleSheet.create({
     label: {flexShrink: 1},
 });
 
-export function Button({label, onPress, variant = 'primary', icon, isDisabled, isBusy}: Props) {
+export function Button({label, onPress, variant = 'primary', icon, isDisabled, isBusy, isCompact}: Props) {
     const {colors} = useTheme();
     const {background, foreground} = VARIANTS[variant];
     const isTextButton = variant === 'text';
@@ -59,6 +62,7 @@ export function Button({label, onPress, variant = 'primary', icon, isDisabled, i
                 color={foreground}
                 align='center'
                 style={styles.label}
+                {...(isCompact && {maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT})}
             >
                 {label}
             </Text>

@@ -49,6 +49,7 @@ export function CustomerForm({contact}: {contact?: Contact}) {
             onBack={() => navigation.goBack()}
             actions={
                 <Button
+                    isCompact
                     variant='text'
                     label={translate('common.save')}
                     isBusy={form.isSaving}

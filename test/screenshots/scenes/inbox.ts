@@ -2,11 +2,24 @@ import {buildMessagePreview} from '@domain/message';
 import {MAX_INBOX_ROW_COUNT} from '@queries/inbox/inbox_paging';
 
 import {buildMessage} from '../../factories/documents';
-import {createConversations, createWorkspace} from '../../factories/workspace';
+import {createConversations, createDocument, createWorkspace} from '../../factories/workspace';
 import {waitUntil} from '../../wait_until';
 import {denyListeners, signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
 
 const CUSTOMER_NAMES = ['Noura Al-Salem', 'أحمد القحطاني', 'Daniel Moreau', 'مريم الحربي', 'Priya Nair'];
+const CITY_NAMES = [
+    'Riyadh',
+    'Jeddah',
+    'Dammam',
+    'Makkah',
+    'Madinah',
+    'Abha',
+    'تبوك',
+    'حائل',
+    'Jazan',
+    'Najran',
+    'Taif',
+];
 
 function findRow(page, name = '') {
     return page.getByTestId('inbox.row').filter({hasText: name}).first();
@@ -76,6 +89,27 @@ export const SCENES = {
             await capture('inbox_no_match');
             await pressButton(translate('inbox.sort'));
             await capture('inbox_sort');
+        },
+    },
+    searchableFilters: {
+        login: null,
+        async run(preview) {
+            const {capture, findText, pressButton, pressByRole, translate} = preview;
+            const workspace = await createWorkspace();
+            for (const name of CITY_NAMES) {
+                await createDocument(workspace, 'labels', {title: name, color: workspace.label.color});
+                await createDocument(workspace, 'teams', {name, member_ids: [], auto_assign: false});
+            }
+            await signInAs(preview, workspace, workspace.supervisor);
+            await pressByRole('radio', translate('inbox.all'));
+            await pressButton(translate('inbox.filter'));
+            await pressButton(translate('inbox.assignee'));
+            await findText('Abha').waitFor();
+            await capture('inbox_filter_assignee_search');
+            await pressButton(translate('common.back'));
+            await pressButton(translate('inbox.label'));
+            await pressByRole('checkbox', 'Dammam');
+            await capture('inbox_filter_label_search');
         },
     },
     swipe: {

@@ -1,4 +1,5 @@
-import {denyListeners, findSkeleton, stallListeners, suspendLongTimers} from '../scene_actions';
+import {createWorkspace, updateDocument} from '../../factories/workspace';
+import {denyListeners, findSkeleton, signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
 
 const CUSTOMER_NUMBER = '0500000001';
 
@@ -37,6 +38,21 @@ export const SCENES = {
             await controlLine('setAutomatic', false);
             await pressButton(translate('common.retry'));
             await capture('phone_keypad_connecting');
+        },
+    },
+    nothingToDial: {
+        login: null,
+        async run(preview) {
+            const {capture, findText, page, translate} = preview;
+            const {openConnectedTab, pressExactButton} = createPhoneActions(preview);
+            const workspace = await createWorkspace();
+            await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});
+            await signInAs(preview, workspace, workspace.agent);
+            await openConnectedTab('keypad');
+            await suspendLongTimers(page);
+            await pressExactButton(translate('calls.call'));
+            await findText(translate('calls.nothingToDial')).waitFor();
+            await capture('phone_keypad_nothing_to_dial');
         },
     },
     noExtension: {

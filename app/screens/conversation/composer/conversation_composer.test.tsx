@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {findComposerInput, moveCursor, sendText, waitForDeliveries, waitForMessages} from '@test/app/composer_actions';
 import {launchConversation, openConversation} from '@test/app/conversation_actions';
@@ -204,6 +205,18 @@ describe('saved replies', () => {
         await typeIntoField('Message', '/bye');
 
         expect(await screen.findByText('No saved reply starts with /bye')).toBeOnTheScreen();
+    });
+
+    it('announces that none matches', async () => {
+        await launchWithGreeting();
+
+        await typeIntoField('Message', '/thanks');
+
+        await waitFor(() =>
+            expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+                'No saved reply starts with /thanks',
+            ),
+        );
     });
 
     it('says when the workspace has none', async () => {

@@ -1,13 +1,18 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Keyboard} from 'react-native';
+import {useKeepAwake} from 'expo-keep-awake';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
+import {MAX_VOICE_NOTE_SECONDS} from '@domain/limits';
+import {LOCALES} from '@i18n/locale';
 import {pressBackKey, setPlatformToAndroid} from '@test/app/back_key';
 import {waitForDeliveries} from '@test/app/composer_actions';
 import {launchConversation} from '@test/app/conversation_actions';
 import {pressButton, pressByRole} from '@test/app/user_actions';
 import {getMessages, updateDocument} from '@test/factories/workspace';
 import {waitUntil} from '@test/wait_until';
+
+jest.mock('expo-keep-awake', () => ({useKeepAwake: jest.fn()}));
 
 async function launchComposer() {
     const {workspace, conversation, device} = await launchConversation();
@@ -62,6 +67,29 @@ describe('recording', () => {
 
         await screen.findByRole('button', {name: 'Send voice note'});
         expect(dismissKeyboard).toHaveBeenCalled();
+    });
+
+    it('keeps the screen awake', async () => {
+        useKeepAwake.mockClear();
+        const {media} = await launchComposer();
+        expect(useKeepAwake).not.toHaveBeenCalled();
+
+        await holdRecordButton(media);
+
+        expect(useKeepAwake).toHaveBeenCalled();
+    });
+
+    it('announces that the recording has reached its limit', async () => {
+        const {media} = await launchComposer();
+        await holdRecordButton(media);
+
+        media.recorder.extraSeconds = MAX_VOICE_NOTE_SECONDS;
+
+        await waitUntil(() =>
+            expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+                LOCALES.en.translate('media.recordingFull'),
+            ),
+        );
     });
 
     it("discards the voice note on Android's back key, and keeps the conversation open", async () => {
