@@ -132,6 +132,16 @@ describe('Keypad', () => {
         expect(await screen.findByText('Enter a number first')).toBeOnTheScreen();
     });
 
+    it('removes the request for a number at the first key', async () => {
+        await launchConnected('Keypad');
+        await pressButton('Call');
+        await screen.findByText('Enter a number first');
+
+        await pressKeys('2');
+
+        await waitUntil(() => expect(screen.queryByText('Enter a number first')).toBeNull());
+    });
+
     it('dials a pasted number in E.164', async () => {
         const {phoneLine} = await launchConnected('Keypad');
         getStringAsync.mockResolvedValue('رقمي ٠٥٠٠٠٠٠٠٠١');

@@ -1,5 +1,5 @@
 import {getStringAsync} from 'expo-clipboard';
-import {useState} from 'react';
+import {useState, type SetStateAction} from 'react';
 import {View} from 'react-native';
 
 import {useIsInCall} from '@actions/phone/phone_store';
@@ -8,7 +8,7 @@ import {usePlaceCall} from '@actions/use_place_call';
 import {Icon} from '@components/icon';
 import {Notice} from '@components/notice';
 import {Screen} from '@components/screen';
-import {useShowError, useShowToast} from '@components/toast/toast_store';
+import {useShowError} from '@components/toast/toast_store';
 import {Touchable} from '@components/touchable';
 import {appendDialKey, extractDialInput} from '@domain/dial_input';
 import {useLocale} from '@i18n/locale_context';
@@ -30,41 +30,47 @@ const useStyles = createStylesHook(({colors}) => ({
 export function KeypadScreen() {
     const styles = useStyles();
     const {translate} = useLocale();
-    const showToast = useShowToast();
     const showError = useShowError();
     const placeCall = usePlaceCall();
     const lineNotice = useLineNotice();
     const isInCall = useIsInCall();
     const {callLogs} = useCallLogs();
     const [input, setInput] = useState('');
+    // Not a toast, which would cover the Call button on a small phone.
+    const [errorKey, setErrorKey] = useState<'calls.nothingToPaste' | 'calls.nothingToDial' | null>(null);
+
+    function changeInput(change: SetStateAction<string>) {
+        setErrorKey(null);
+        setInput(change);
+    }
 
     async function pasteNumber() {
         const pastedInput = extractDialInput(await getStringAsync());
         if (pastedInput === null) {
-            showToast({icon: 'content-paste', message: translate('calls.nothingToPaste')});
+            setErrorKey('calls.nothingToPaste');
         } else {
-            setInput(pastedInput);
+            changeInput(pastedInput);
         }
     }
 
     function deleteDigit() {
         playLightHaptic();
-        setInput((currentInput) => currentInput.slice(0, -1));
+        changeInput((currentInput) => currentInput.slice(0, -1));
     }
 
     function recallLastNumber() {
         const lastOutgoingCall = callLogs.find(({direction}) => direction === 'out');
         if (lastOutgoingCall) {
-            setInput(lastOutgoingCall.number);
+            changeInput(lastOutgoingCall.number);
         } else {
-            showToast({icon: 'dialpad', message: translate('calls.nothingToDial')});
+            setErrorKey('calls.nothingToDial');
         }
     }
 
     function dialInput() {
         placeCall(input);
         if (!isInCall) {
-            setInput('');
+            changeInput('');
         }
     }
 
@@ -93,7 +99,7 @@ export function KeypadScreen() {
             accessibilityHint={translate('calls.clearHint')}
             disabled={input === ''}
             onPress={deleteDigit}
-            onLongPress={() => setInput('')}
+            onLongPress={() => changeInput('')}
             style={styles.sideButton}
         >
             <Icon name='backspace-outline' size={26} />
@@ -104,11 +110,11 @@ export function KeypadScreen() {
         <Screen header={<LineHeader title={translate('tabs.keypad')} />}>
             {lineNotice ? <Notice {...lineNotice} /> : null}
             <View style={styles.body}>
-                <NumberDisplay input={input} />
+                <NumberDisplay input={input} errorMessage={errorKey && translate(errorKey)} />
                 <View style={styles.gap} />
                 <DialPad
                     hasPlusKey
-                    onPressKey={(key) => setInput((currentInput) => appendDialKey(currentInput, key))}
+                    onPressKey={(key) => changeInput((currentInput) => appendDialKey(currentInput, key))}
                     actions={{start: pasteButton, center: callButton, end: deleteButton}}
                 />
             </View>

@@ -10,30 +10,33 @@ import {GUTTER} from '@theme/dimensions';
 import {COMPACT_FONT_SCALE_LIMIT} from '@theme/typography';
 import {isolateText} from '@utils/isolate_text';
 
+type Props = {input: string; errorMessage: string | null};
+
 const MAX_LARGE_CHARACTERS = 18;
 const LINE_PROPS = {align: 'center', numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT} as const;
 
 const styles = StyleSheet.create({
     display: {paddingHorizontal: GUTTER, paddingBottom: 4},
     number: {minHeight: 40, justifyContent: 'center'},
-    name: {minHeight: 21},
+    caption: {minHeight: 21},
 });
 
-/** The number as typed so far, and the customer or colleague who has it. */
-export function NumberDisplay({input}: {input: string}) {
+/** The number as typed so far, and the customer or colleague who has it, or else `errorMessage`. */
+export function NumberDisplay({input, errorMessage}: Props) {
     const {direction, translate} = useLocale();
     const {default_region: defaultRegion} = useWorkspace();
     const number = normalizeDialInput(input, defaultRegion);
     const party = useCallParties('keypad', [number]).get(number);
     const formattedInput = formatDialInput(input, defaultRegion);
-    useAnnouncement(party?.name ?? null);
+    const caption = errorMessage ?? party?.name ?? null;
+    useAnnouncement(caption);
 
     return (
         <View style={styles.display}>
             <View style={styles.number}>
                 {input === '' ? (
                     <Text size={20} color='secondaryText' {...LINE_PROPS}>
-                        {translate('calls.enterNumber')}
+                        {errorMessage ? null : translate('calls.enterNumber')}
                     </Text>
                 ) : (
                     <Text
@@ -49,8 +52,15 @@ export function NumberDisplay({input}: {input: string}) {
                     </Text>
                 )}
             </View>
-            <Text size={15} weight='semibold' color='link' direction='content' style={styles.name} {...LINE_PROPS}>
-                {party?.name}
+            <Text
+                size={15}
+                weight='semibold'
+                color={errorMessage ? 'error' : 'link'}
+                direction='content'
+                style={styles.caption}
+                {...LINE_PROPS}
+            >
+                {caption}
             </Text>
         </View>
     );

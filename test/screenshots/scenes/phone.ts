@@ -49,10 +49,13 @@ export const SCENES = {
             await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});
             await signInAs(preview, workspace, workspace.agent);
             await openConnectedTab('keypad');
-            await suspendLongTimers(page);
             await pressExactButton(translate('calls.call'));
             await findText(translate('calls.nothingToDial')).waitFor();
             await capture('phone_keypad_nothing_to_dial');
+            await page.context().grantPermissions(['clipboard-read']);
+            await pressExactButton(translate('calls.paste'));
+            await findText(translate('calls.nothingToPaste')).waitFor();
+            await capture('phone_keypad_nothing_to_paste');
         },
     },
     noExtension: {
