@@ -1,4 +1,4 @@
-/** @jest-environment ./test/setup/daylight_saving_environment.js */
+/** @jest-environment <rootDir>/test/setup/daylight_saving_environment.js */
 import {getPresetWakeTime} from './snooze_presets';
 
 const SUNDAY = 0;
