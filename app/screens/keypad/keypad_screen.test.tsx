@@ -114,6 +114,7 @@ describe('Keypad', () => {
 
     it('recalls the last outgoing call when Call is pressed with no number', async () => {
         const {workspace} = await launchConnected('Calls');
+        await screen.findByText('No calls yet');
         await createCallLog(workspace, {started_at: 1});
         await createCallLog(workspace, {direction: 'in', number: '204', started_at: 2});
         await screen.findByRole('button', {name: /Incoming call/});
