@@ -1,4 +1,3 @@
-import {Avatar} from '@components/avatar';
 import {IconCircle} from '@components/icon_circle';
 import {OptionRow} from '@components/option_row';
 import {SectionTitle} from '@components/section_title';
@@ -6,12 +5,16 @@ import type {Agent} from '@domain/agent';
 import type {Team} from '@domain/workspace';
 import {useLocale} from '@i18n/locale_context';
 import {canFilterByColleague} from '@queries/inbox/inbox_view';
-import {SearchableOptions} from '@screens/shared/conversation_sheets/searchable_options';
+import {
+    AgentOptionRow,
+    ASSIGNEE_AVATAR_SIZE,
+    AssigneeOptions,
+    TeamOptionRow,
+    type AssigneeMatches,
+} from '@screens/shared/conversation_sheets/assignee_options';
 
 import type {FilterPageProps} from './filter_page_props';
 import {useAssigneeFilterOptions} from './use_assignee_filter_options';
-
-const AVATAR_SIZE = 32;
 
 export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
     const {translate} = useLocale();
@@ -19,38 +22,34 @@ export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
     const {teamId} = view.filters;
     const colleagueId = canFilterByColleague(view) ? view.filters.colleagueId : null;
 
-    function renderTeam({id, name}: Team) {
+    function renderTeam(team: Team) {
         return (
-            <OptionRow
-                key={id}
-                leading={<IconCircle icon='account-group-outline' size={AVATAR_SIZE} />}
-                label={name}
-                isSelected={id === teamId}
-                onPress={() => onChangeFilters({teamId: id, colleagueId: null})}
+            <TeamOptionRow
+                key={team.id}
+                team={team}
+                isSelected={team.id === teamId}
+                onPress={() => onChangeFilters({teamId: team.id, colleagueId: null})}
             />
         );
     }
 
-    function renderColleague({id, name, avatar_url: imageUrl, availability}: Agent) {
+    function renderColleague(agent: Agent) {
         return (
-            <OptionRow
-                key={id}
-                leading={<Avatar name={name} imageUrl={imageUrl} availability={availability} size={AVATAR_SIZE} />}
-                label={name}
-                isSelected={id === colleagueId}
-                onPress={() => onChangeFilters({teamId: null, colleagueId: id})}
+            <AgentOptionRow
+                key={agent.id}
+                agent={agent}
+                isSelected={agent.id === colleagueId}
+                onPress={() => onChangeFilters({teamId: null, colleagueId: agent.id})}
             />
         );
     }
 
-    function renderOptions(matches: (Agent | Team)[], hasQuery: boolean) {
-        const teams = matches.filter((option) => 'member_ids' in option);
-        const colleagues = matches.filter((option) => 'role' in option);
+    function renderMatches({colleagues, teams, hasQuery}: AssigneeMatches) {
         return (
             <>
                 {hasQuery ? null : (
                     <OptionRow
-                        leading={<IconCircle icon='account-outline' size={AVATAR_SIZE} />}
+                        leading={<IconCircle icon='account-outline' size={ASSIGNEE_AVATAR_SIZE} />}
                         label={translate('inbox.anyAssignee')}
                         isSelected={teamId === null && colleagueId === null}
                         onPress={() => onChangeFilters({teamId: null, colleagueId: null})}
@@ -64,12 +63,5 @@ export function AssigneeFilterPage({view, onChangeFilters}: FilterPageProps) {
         );
     }
 
-    return (
-        <SearchableOptions
-            options={options}
-            getName={({name}) => name}
-            placeholder={translate('conversation.searchAssignees')}
-            renderOptions={renderOptions}
-        />
-    );
+    return <AssigneeOptions options={options} renderMatches={renderMatches} />;
 }

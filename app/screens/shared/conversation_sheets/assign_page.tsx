@@ -1,5 +1,4 @@
 import {useChangeConversation} from '@actions/use_change_conversation';
-import {Avatar} from '@components/avatar';
 import {IconCircle} from '@components/icon_circle';
 import {OptionRow} from '@components/option_row';
 import {SectionTitle} from '@components/section_title';
@@ -10,12 +9,16 @@ import type {Team} from '@domain/workspace';
 import {useLocale} from '@i18n/locale_context';
 import {useCurrentAgent} from '@session/session_context';
 
+import {
+    AgentOptionRow,
+    ASSIGNEE_AVATAR_SIZE,
+    AssigneeOptions,
+    TeamOptionRow,
+    type AssigneeMatches,
+} from './assignee_options';
 import {PageHint} from './page_hint';
 import type {PageProps} from './page_props';
-import {SearchableOptions} from './searchable_options';
 import {useAssigneeOptions} from './use_assignee_options';
-
-const AVATAR_SIZE = 32;
 
 const UNASSIGN_CHANGES: ConversationChange[] = [
     {type: 'assign_team', value: null},
@@ -42,13 +45,14 @@ export function AssignPage({conversation, onClose}: PageProps) {
         onClose();
     }
 
-    function renderAgent({id, name, avatar_url: imageUrl, availability}: Agent) {
+    function renderAgent(agent: Agent) {
+        const {id, name, availability} = agent;
         const isCurrentAgent = id === currentAgent.id;
         const toast = translate(`conversation.${isCurrentAgent ? 'assignedToYouToast' : 'assignedToast'}`, {name});
         return (
-            <OptionRow
+            <AgentOptionRow
                 key={id}
-                leading={<Avatar name={name} imageUrl={imageUrl} availability={availability} size={AVATAR_SIZE} />}
+                agent={agent}
                 label={isCurrentAgent ? translate('conversation.assignToMe') : name}
                 value={isCurrentAgent ? undefined : translate(`availability.${availability}`)}
                 isSelected={id === agentId}
@@ -57,13 +61,13 @@ export function AssignPage({conversation, onClose}: PageProps) {
         );
     }
 
-    function renderTeam({id, name, auto_assign: isAutomatic}: Team) {
+    function renderTeam(team: Team) {
+        const {id, name, auto_assign: isAutomatic} = team;
         const toast = translate('conversation.assignedToast', {name});
         return (
-            <OptionRow
+            <TeamOptionRow
                 key={id}
-                leading={<IconCircle size={AVATAR_SIZE} icon='account-group-outline' />}
-                label={name}
+                team={team}
                 description={isAutomatic ? translate('conversation.autoAssign') : undefined}
                 isSelected={id === teamId}
                 onPress={() => applyAssignment([{type: 'assign_team', value: id}], toast)}
@@ -71,33 +75,24 @@ export function AssignPage({conversation, onClose}: PageProps) {
         );
     }
 
-    function renderOptions(matches: (Agent | Team)[], hasQuery: boolean) {
-        const colleagues = matches.filter((option) => 'role' in option).sort(compareAvailability);
-        const teams = matches.filter((option) => 'member_ids' in option);
+    function renderMatches({colleagues, teams, hasQuery}: AssigneeMatches) {
         return (
             <>
                 {hasQuery ? null : renderAgent(currentAgent)}
                 {!hasQuery && (agentId !== null || teamId !== null) ? (
                     <OptionRow
-                        leading={<IconCircle size={AVATAR_SIZE} icon='account-off-outline' />}
+                        leading={<IconCircle size={ASSIGNEE_AVATAR_SIZE} icon='account-off-outline' />}
                         label={translate('conversation.unassign')}
                         onPress={() => applyAssignment(UNASSIGN_CHANGES, translate('conversation.unassignedToast'))}
                     />
                 ) : null}
                 {colleagues.length > 0 ? <SectionTitle title={translate('conversation.colleagues')} /> : null}
-                {colleagues.map(renderAgent)}
+                {colleagues.sort(compareAvailability).map(renderAgent)}
                 {teams.length > 0 ? <SectionTitle title={translate('conversation.teams')} /> : null}
                 {teams.map(renderTeam)}
             </>
         );
     }
 
-    return (
-        <SearchableOptions
-            options={options}
-            getName={({name}) => name}
-            placeholder={translate('conversation.searchAssignees')}
-            renderOptions={renderOptions}
-        />
-    );
+    return <AssigneeOptions options={options} renderMatches={renderMatches} />;
 }
