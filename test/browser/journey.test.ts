@@ -1,10 +1,10 @@
 import {postCustomerInput} from '@dev/stand_in/client';
 
-import {createLogin, PASSWORD} from '../factories/login';
 import {getChannelDeliveries} from '../factories/stand_in';
 import {createWorkspace, getDocuments, updateDocument} from '../factories/workspace';
 import {waitUntil} from '../wait_until';
 import {launchBrowser, openPreview} from './preview';
+import {signInAs} from './sign_in_as';
 
 const JOURNEY_TIMEOUT_MS = 420_000;
 const CUSTOMER = {channel: 'whatsapp', name: 'Noura Al-Salem', phone: '+966500000001'};
@@ -87,11 +87,10 @@ async function signOutFromSettings() {
 beforeAll(async () => {
     workspace = await createWorkspace();
     await updateDocument(workspace, 'agents', workspace.agent.id, {extension: '201'});
-    await createLogin(workspace.agent);
     browser = await launchBrowser();
     preview = await openPreview(browser);
 
-    await preview.signIn({address: workspace.address, email: workspace.agent.email, password: PASSWORD});
+    await signInAs(preview, workspace, workspace.agent);
     await answerCustomer();
     await writeNoteAndResolve();
     await searchForNote();

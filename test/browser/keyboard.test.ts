@@ -1,7 +1,7 @@
-import {createLogin, PASSWORD} from '../factories/login';
 import {createConversation, createDocument, createWorkspace} from '../factories/workspace';
 import {waitUntil} from '../wait_until';
 import {LARGE_PHONE, launchBrowser, openPreview, SMALL_PHONE} from './preview';
+import {signInAs} from './sign_in_as';
 
 const SIGN_IN_TIMEOUT_MS = 300_000;
 const BAR_ON_KEYBOARD = {barHeight: 48, gapBelowBar: 0};
@@ -21,15 +21,14 @@ async function createKeyboardWorkspace() {
     for (let index = 1; index <= SAVED_REPLY_COUNT; index++) {
         await createDocument(workspace, 'savedReplies', {shortcode: `reply${index}`, body: `Answer ${index}`});
     }
-    await createLogin(workspace.agent);
     return workspace;
 }
 
 beforeAll(async () => {
-    const {address, agent} = await createKeyboardWorkspace();
+    const workspace = await createKeyboardWorkspace();
     browser = await launchBrowser();
     preview = await openPreview(browser);
-    await preview.signIn({address, email: agent.email, password: PASSWORD});
+    await signInAs(preview, workspace, workspace.agent);
 }, SIGN_IN_TIMEOUT_MS);
 
 afterAll(() => browser?.close());

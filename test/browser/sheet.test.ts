@@ -1,7 +1,7 @@
-import {createLogin, PASSWORD} from '../factories/login';
 import {createWorkspace} from '../factories/workspace';
 import {waitUntil} from '../wait_until';
 import {launchBrowser, openPreview} from './preview';
+import {signInAs} from './sign_in_as';
 
 const SETUP_TIMEOUT_MS = 300_000;
 /** Several times a sheet's closing and opening animations together. */
@@ -18,9 +18,8 @@ afterAll(() => browser.close());
 
 beforeEach(async () => {
     const workspace = await createWorkspace();
-    await createLogin(workspace.agent);
     preview = await openPreview(browser);
-    await preview.signIn({address: workspace.address, email: workspace.agent.email, password: PASSWORD});
+    await signInAs(preview, workspace, workspace.agent);
 }, SETUP_TIMEOUT_MS);
 
 afterEach(() => preview.close());

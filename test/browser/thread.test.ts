@@ -1,11 +1,11 @@
 import {buildMessagePreview} from '@domain/message';
 
 import {buildMessage} from '../factories/documents';
-import {createLogin, PASSWORD} from '../factories/login';
 import {appendMessages, createThread, listNumberedMessages} from '../factories/thread';
 import {createWorkspace} from '../factories/workspace';
 import {waitUntil} from '../wait_until';
 import {launchBrowser, openPreview, SMALL_PHONE} from './preview';
+import {signInAs} from './sign_in_as';
 
 const SIGN_IN_TIMEOUT_MS = 300_000;
 const MESSAGE_COUNT = 16;
@@ -17,10 +17,9 @@ let workspace;
 
 beforeAll(async () => {
     workspace = await createWorkspace();
-    await createLogin(workspace.agent);
     browser = await launchBrowser();
     preview = await openPreview(browser, {viewport: SMALL_PHONE});
-    await preview.signIn({address: workspace.address, email: workspace.agent.email, password: PASSWORD});
+    await signInAs(preview, workspace, workspace.agent);
 }, SIGN_IN_TIMEOUT_MS);
 
 afterEach(() => preview.pressButton('Back'));

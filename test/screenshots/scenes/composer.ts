@@ -1,5 +1,6 @@
+import {signInAs} from '../../browser/sign_in_as';
 import {createConversation, createWorkspace, updateDocument} from '../../factories/workspace';
-import {signInAs, waitUntilLoaded} from '../scene_actions';
+import {waitUntilLoaded} from '../scene_actions';
 
 const LONG_PRESS_MS = 900;
 const ALMOST_ONE_DAY_MS = 23.5 * 60 * 60 * 1000;

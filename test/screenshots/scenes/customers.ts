@@ -1,7 +1,8 @@
 import {getCollection} from '@functions/collections';
 
+import {signInAs} from '../../browser/sign_in_as';
 import {createConversation, createWorkspace} from '../../factories/workspace';
-import {findSkeleton, signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
+import {findSkeleton, stallListeners, suspendLongTimers} from '../scene_actions';
 
 async function openProfile({openTab, findField, pressButton, translate}, query, name) {
     await openTab('customers');

@@ -1,10 +1,11 @@
 import {buildMessagePreview} from '@domain/message';
 import {MAX_INBOX_ROW_COUNT} from '@queries/inbox/inbox_paging';
 
+import {signInAs} from '../../browser/sign_in_as';
 import {buildMessage} from '../../factories/documents';
 import {createConversations, createDocument, createWorkspace} from '../../factories/workspace';
 import {waitUntil} from '../../wait_until';
-import {denyListeners, signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
+import {denyListeners, stallListeners, suspendLongTimers} from '../scene_actions';
 
 const CUSTOMER_NAMES = ['Noura Al-Salem', 'أحمد القحطاني', 'Daniel Moreau', 'مريم الحربي', 'Priya Nair'];
 const CITY_NAMES = [

@@ -1,6 +1,6 @@
+import {signInAs} from '../../browser/sign_in_as';
 import {createThread} from '../../factories/thread';
 import {createDocument, createWorkspace, updateDocument} from '../../factories/workspace';
-import {signInAs} from '../scene_actions';
 
 const CUSTOMER_NAME = 'عبدالرحمن بن عبدالعزيز المهيدب للتجارة والمقاولات العامة';
 const AGENT_NAME = 'Maria-Alexandra Konstantinopoulou Fernández';

@@ -6,8 +6,8 @@ import {ROOT_DIRECTORY} from '@dev/backend/paths';
 import {setMediaBehavior} from '@dev/stand_in/client';
 import {readSample} from '@dev/stand_in/samples';
 
+import {signInAs} from '../../browser/sign_in_as';
 import {createAttachmentThread} from '../../factories/attachment_thread';
-import {signInAs} from '../scene_actions';
 
 const MEDIA_URLS = `${STAND_IN_URL}/media/**`;
 const VIDEO = {type: 'video', mime: 'video/mp4', file_name: null, duration_s: 6, width: 480, height: 360};

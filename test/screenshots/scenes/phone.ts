@@ -1,5 +1,6 @@
+import {signInAs} from '../../browser/sign_in_as';
 import {createWorkspace, updateDocument} from '../../factories/workspace';
-import {denyListeners, findSkeleton, signInAs, stallListeners, suspendLongTimers} from '../scene_actions';
+import {denyListeners, findSkeleton, stallListeners, suspendLongTimers} from '../scene_actions';
 
 const CUSTOMER_NUMBER = '0500000001';
 

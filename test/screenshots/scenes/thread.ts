@@ -2,11 +2,12 @@ import {setMediaBehavior} from '@dev/stand_in/client';
 import {readSample} from '@dev/stand_in/samples';
 import {buildMessagePreview} from '@domain/message';
 
+import {signInAs} from '../../browser/sign_in_as';
 import {storeCustomerFile} from '../../factories/attachment_thread';
 import {buildMessage} from '../../factories/documents';
 import {appendMessages, createThread} from '../../factories/thread';
 import {createWorkspace, updateDocument} from '../../factories/workspace';
-import {signInAs, stallListeners} from '../scene_actions';
+import {stallListeners} from '../scene_actions';
 
 const CUSTOMER_NAME = 'Noura Al-Salem';
 const LONG_PRESS_MS = 900;
