@@ -133,7 +133,7 @@ describe('Keypad', () => {
         expect(await screen.findByText('Enter a number first')).toBeOnTheScreen();
     });
 
-    it('removes the request for a number at the first key', async () => {
+    it('clears the error on the first key press', async () => {
         await launchConnected('Keypad');
         await pressButton('Call');
         await screen.findByText('Enter a number first');

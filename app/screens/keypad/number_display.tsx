@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     caption: {minHeight: 21},
 });
 
-/** The number as typed so far, and the customer or colleague who has it, or else `errorMessage`. */
+/** The number as typed so far, and the customer or colleague who has it. `errorMessage` replaces that name. */
 export function NumberDisplay({input, errorMessage}: Props) {
     const {direction, translate} = useLocale();
     const {default_region: defaultRegion} = useWorkspace();
